@@ -1,0 +1,25 @@
+/** What a number may be. The form, the stored schemas and the CSV import all check against these. */
+export interface Range {
+  min: number;
+  max: number;
+  decimals: number;
+}
+
+export const RANGES = {
+  sizeMl: { min: 1, max: 2000, decimals: 0 },
+  caffeineMg: { min: 0, max: 1000, decimals: 0 },
+  price: { min: 0, max: 9999.99, decimals: 2 },
+  dailyLimitMg: { min: 1, max: 1000, decimals: 0 },
+  halfLifeHours: { min: 2, max: 10, decimals: 2 },
+  weightKg: { min: 20, max: 400, decimals: 2 },
+  bedtimeTargetMg: { min: 1, max: 400, decimals: 0 },
+  shots: { min: 1, max: 8, decimals: 0 },
+} as const satisfies Record<string, Range>;
+
+/** The most characters that each text field takes. */
+export const TEXT_LIMITS = { name: 60, brand: 60, place: 120, address: 300, note: 2000 } as const;
+
+export const FUTURE_GRACE_MINUTES = 5;
+export const EARLIEST_DAY = '1970-01-02';
+export const BOTTLE_CAPACITY = 50;
+export const TOMBSTONE_DAYS = 30;

@@ -1,0 +1,42 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
+import { type Day, dayAtWallTime, dayStart, type Month, monthOf } from './time';
+
+/** 0 is Sunday. */
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+// Dates are counted in UTC, where each day has 24 hours whatever the device's zone does.
+const toDate = (day: Day): Date => new UTCDateMini(dayStart(day));
+const toDay = (date: Date): Day => dayAtWallTime(date.getTime());
+
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+export const lastDayOf = (month: Month): Day => toDay(lastDayOfMonth(toDate(firstDayOf(month))));
+export const shiftDay = (day: Day, by: number): Day => toDay(addDays(toDate(day), by));
+
+export const shiftMonth = (month: Month, by: number): Month =>
+  monthOf(toDay(addMonths(toDate(firstDayOf(month)), by)));
+
+export const weekStartOf = (day: Day, weekStartsOn: Weekday): Day =>
+  toDay(startOfWeek(toDate(day), { weekStartsOn }));
+
+export const daysFrom = (first: Day, count: number): Day[] =>
+  Array.from({ length: count }, (_, index) => shiftDay(first, index));
+
+/** The months from one day's to another's, both included. */
+export function monthsBetween(first: Day, last: Day): Month[] {
+  const months: Month[] = [];
+  for (let month = monthOf(first); month <= monthOf(last); month = shiftMonth(month, 1)) months.push(month);
+  return months;
+}
+
+/** A month as whole weeks, which take in some days of the months on either side. */
+export function weeksOf(month: Month, weekStartsOn: Weekday): Day[][] {
+  const weeks: Day[][] = [];
+  let start = weekStartOf(firstDayOf(month), weekStartsOn);
+  for (; monthOf(start) <= month; start = shiftDay(start, 7)) weeks.push(daysFrom(start, 7));
+  return weeks;
+}

@@ -1,0 +1,206 @@
+import { RANGES } from '@/constants/limits';
+import { type DrinkType, PRESETS, SHOT_MG } from '@/constants/presets';
+
+import { findDrink, type Log } from './log';
+import { priceOf, priceText } from './money';
+import { type NumberReading, readNumber, type Separators, withoutUnit } from './numbers';
+import type { Brand, Drink, Usual } from './schema';
+import { clockText, dayOf, minuteOfDay, type Moment } from './time';
+import { usualOf } from './usuals';
+
+export type DraftText =
+  'name' | 'size' | 'brand' | 'price' | 'currency' | 'day' | 'time' | 'place' | 'address' | 'note';
+
+/** A drink while it is in the form: every field as it was typed. */
+export interface Draft extends Record<DraftText, string> {
+  drinkType: DrinkType;
+  /** The mg as the user typed them. They win over whatever could be computed. */
+  typedCaffeine?: string;
+  /** Of the preset, looked-up drink or repeated drink that was chosen. */
+  mgPerMl?: number;
+  /** Once set, the dose follows the shots and not the size. */
+  shots?: number;
+  decaf: boolean;
+  nutritionSourceId?: string;
+  /** What `day` and `time` were filled from. While they still show it, it is saved to the millisecond. */
+  moment: Moment;
+  position?: { lat: number; lng: number };
+  /** What the user has set, which choosing a brand leaves alone. */
+  touched: Partial<Record<DraftText | 'drinkType' | 'caffeine', true>>;
+}
+
+type Cup = Pick<Usual, 'drinkType' | 'customName' | 'sizeMl' | 'caffeineMg' | 'nutritionSourceId'>;
+
+/** An espresso drink with less than this is taken for decaf. */
+const DECAF_BELOW_MG = 10;
+
+function presetFields(drinkType: DrinkType) {
+  const { servingMl, mgPer100Ml } = PRESETS[drinkType];
+  return {
+    drinkType,
+    size: String(servingMl),
+    mgPerMl: mgPer100Ml === undefined ? undefined : mgPer100Ml / 100,
+    shots: undefined,
+    decaf: false,
+    nutritionSourceId: undefined,
+  };
+}
+
+const cupFields = (cup: Cup) => ({
+  drinkType: cup.drinkType,
+  name: cup.customName ?? '',
+  size: String(cup.sizeMl),
+  mgPerMl: cup.caffeineMg / cup.sizeMl,
+  shots: undefined,
+  decaf: PRESETS[cup.drinkType].shots !== undefined && cup.caffeineMg < DECAF_BELOW_MG,
+  nutritionSourceId: cup.nutritionSourceId,
+});
+
+function priceFields(cup: Pick<Usual, 'priceMinor' | 'currency'>, separators: Separators) {
+  const price = priceOf(cup);
+  return { price: price ? priceText(price, separators) : '', currency: cup.currency };
+}
+
+const placeFields = ({ placeName = '', address = '', lat, lng }: Drink) => ({
+  place: placeName,
+  address,
+  position: lat === undefined || lng === undefined ? undefined : { lat, lng },
+});
+
+const momentFields = ({ consumedAt, utcOffset }: Moment) => {
+  const moment = { consumedAt, utcOffset };
+  return { moment, day: dayOf(moment), time: clockText(minuteOfDay(moment)) };
+};
+
+export const newDraft = (moment: Moment, currency: string): Draft => ({
+  ...presetFields('latte'),
+  ...momentFields(moment),
+  name: '',
+  brand: '',
+  price: '',
+  currency,
+  place: '',
+  address: '',
+  note: '',
+  touched: {},
+});
+
+export const draftFromUsual = (usual: Usual, moment: Moment, separators: Separators): Draft => ({
+  ...newDraft(moment, usual.currency),
+  ...cupFields(usual),
+  ...priceFields(usual, separators),
+  brand: usual.brandName ?? '',
+  touched: { drinkType: true },
+});
+
+export const draftFromDrink = (brands: Log['brands'], drink: Drink, separators: Separators): Draft => ({
+  ...draftFromUsual(usualOf(brands, drink), drink, separators),
+  ...placeFields(drink),
+  typedCaffeine: String(drink.caffeineMg),
+  note: drink.note ?? '',
+  touched: { drinkType: true, size: true, caffeine: true, price: true, currency: true, place: true },
+});
+
+export const readSize = (draft: Draft, separators: Separators): NumberReading =>
+  readNumber(withoutUnit(draft.size, 'ml'), RANGES.sizeMl, separators);
+
+/** The mg that follow from the shots, or from the size and the strength. */
+export function computedMg(draft: Draft, separators: Separators): number | undefined {
+  if (draft.shots !== undefined) return Math.round(draft.shots * SHOT_MG[draft.decaf ? 'decaf' : 'regular']);
+  const sizeMl = readSize(draft, separators).value;
+  return sizeMl === undefined || draft.mgPerMl === undefined ? undefined : Math.round(draft.mgPerMl * sizeMl);
+}
+
+export const caffeineText = (draft: Draft, separators: Separators): string =>
+  draft.typedCaffeine ?? String(computedMg(draft, separators) ?? '');
+
+export const readCaffeine = (draft: Draft, separators: Separators): NumberReading =>
+  readNumber(withoutUnit(caffeineText(draft, separators), 'mg'), RANGES.caffeineMg, separators);
+
+/** The shots that were set, or the number that the mg amount to. Undefined if it is no espresso drink. */
+export function shotCount(draft: Draft, separators: Separators): number | undefined {
+  const usual = PRESETS[draft.drinkType].shots;
+  if (usual === undefined) return undefined;
+  if (draft.shots !== undefined) return draft.shots;
+  const mg = readCaffeine(draft, separators).value;
+  if (mg === undefined || draft.decaf) return usual;
+  return Math.min(RANGES.shots.max, Math.max(RANGES.shots.min, Math.round(mg / SHOT_MG.regular)));
+}
+
+export const withText = (draft: Draft, field: DraftText, text: string): Draft => ({
+  ...draft,
+  [field]: text,
+  // A position belongs to the address that it came with.
+  position: field === 'address' ? undefined : draft.position,
+  touched: { ...draft.touched, [field]: true },
+});
+
+/** Sets the typed mg or, with none, brings the computed ones back. */
+export const withCaffeine = (draft: Draft, typedCaffeine: string | undefined): Draft => ({
+  ...draft,
+  typedCaffeine,
+  touched: { ...draft.touched, caffeine: true },
+});
+
+export function withType(draft: Draft, drinkType: DrinkType): Draft {
+  const touched = { ...draft.touched, drinkType: true } as const;
+  if (drinkType === draft.drinkType) return { ...draft, touched };
+  return {
+    ...draft,
+    ...presetFields(drinkType),
+    name: touched.name ? draft.name : '',
+    touched: { ...touched, size: undefined },
+  };
+}
+
+export const withShots = (draft: Draft, shots: number, decaf: boolean): Draft => ({
+  ...withCaffeine(draft, undefined),
+  shots,
+  decaf,
+  nutritionSourceId: undefined,
+});
+
+export const withLookup = (draft: Draft, cup: Cup): Draft => ({
+  ...draft,
+  ...cupFields(cup),
+  typedCaffeine: undefined,
+  touched: { ...draft.touched, drinkType: true, size: true, caffeine: true, name: undefined },
+});
+
+/** Whether the date and time fields show a moment, to the minute. */
+export function showsMoment(draft: Draft, moment: Moment): boolean {
+  const { day, time } = momentFields(moment);
+  return draft.day === day && draft.time === time;
+}
+
+export const withMoment = (draft: Draft, moment: Moment): Draft => ({ ...draft, ...momentFields(moment) });
+
+/** Sets a known brand, and fills what the user has not set from the last such drink there. */
+export function withBrand(draft: Draft, brand: Brand, log: Log, separators: Separators): Draft {
+  const { touched } = draft;
+  let next = withText(draft, 'brand', brand.name);
+
+  const lastVisit = findDrink(log, (drink) => drink.brandId === brand.id);
+  if (lastVisit && !touched.place && !touched.address) next = { ...next, ...placeFields(lastVisit) };
+
+  const isDescribed = touched.drinkType ?? touched.size ?? touched.caffeine;
+  const isSuch = (drink: Drink): boolean =>
+    drink.drinkType === draft.drinkType && (draft.name === '' || drink.customName === draft.name);
+  const last = isDescribed
+    ? findDrink(log, (drink) => drink.brandId === brand.id && isSuch(drink))
+    : lastVisit;
+  if (!last) return next;
+
+  if (!touched.caffeine) next = { ...next, ...cupFields(last) };
+  next = { ...next, size: touched.size ? draft.size : String(last.sizeMl) };
+  const keepsCurrency = !touched.currency || draft.currency === last.currency;
+  const hasPrice = last.priceMinor !== undefined;
+  return hasPrice && !touched.price && keepsCurrency ? { ...next, ...priceFields(last, separators) } : next;
+}
+
+/** Whether leaving the form would lose anything. */
+export function isChanged(draft: Draft, initial: Draft): boolean {
+  const content = ({ touched: _touched, moment: _moment, ...fields }: Draft): string =>
+    JSON.stringify(fields);
+  return content(draft) !== content(initial);
+}

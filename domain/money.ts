@@ -1,0 +1,50 @@
+import { CURRENCY_CODES, NO_DECIMAL_CURRENCIES, THREE_DECIMAL_CURRENCIES } from '@/constants/currencies';
+import { RANGES } from '@/constants/limits';
+
+import { type NumberReading, numberText, readNumber, type Separators } from './numbers';
+import type { Drink } from './schema';
+
+export interface Money {
+  minor: number;
+  currency: string;
+}
+
+export function readCurrency(typed: string): string | undefined {
+  const code = typed.trim().toUpperCase();
+  return /^[A-Z]{3}$/.test(code) && CURRENCY_CODES.includes(code) ? code : undefined;
+}
+
+export function currencyDecimals(currency: string): number {
+  if (NO_DECIMAL_CURRENCIES.includes(currency)) return 0;
+  return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
+}
+
+export const majorUnits = ({ minor, currency }: Money): number => minor / 10 ** currencyDecimals(currency);
+
+/** Reads a price into minor units. */
+export function readPrice(typed: string, currency: string, separators: Separators): NumberReading {
+  const decimals = currencyDecimals(currency);
+  const max = decimals === 0 ? Math.floor(RANGES.price.max) : RANGES.price.max;
+  const reading = readNumber(typed, { min: RANGES.price.min, max, decimals }, separators);
+  return reading.fault ? reading : { value: Math.round(reading.value * 10 ** decimals) };
+}
+
+export const priceText = (money: Money, separators: Separators): string =>
+  numberText(majorUnits(money), separators, currencyDecimals(money.currency));
+
+export const priceOf = ({
+  priceMinor,
+  currency,
+}: Pick<Drink, 'priceMinor' | 'currency'>): Money | undefined =>
+  priceMinor === undefined ? undefined : { minor: priceMinor, currency };
+
+/** What drinks cost, one sum for each currency, in the order of the codes. Nothing is converted. */
+export function spending(drinks: Iterable<Drink>): Money[] {
+  const sums = new Map<string, number>();
+  for (const { priceMinor, currency } of drinks) {
+    if (priceMinor !== undefined) sums.set(currency, (sums.get(currency) ?? 0) + priceMinor);
+  }
+  return Array.from(sums, ([currency, minor]) => ({ minor, currency })).sort((a, b) =>
+    a.currency < b.currency ? -1 : 1,
+  );
+}

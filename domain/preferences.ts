@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+
+import { RANGES } from '@/constants/limits';
+import { ACCENT_NAMES } from '@/constants/theme';
+
+import { InstantSchema, numberIn, UsualSchema } from './schema';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+/** What belongs to this device and never leaves it. Each entry is stored under a key of its own. */
+export const PreferencesSchema = v.object({
+  appearance: v.optional(v.picklist(APPEARANCES), 'system'),
+  accent: v.optional(v.picklist(ACCENT_NAMES), 'green'),
+  weightKg: v.optional(v.nullable(numberIn(RANGES.weightKg)), null),
+  pins: v.optional(v.array(UsualSchema), []),
+  /** The drink last saved from the form, which has a one-tap place for a while. */
+  lastSaved: v.optional(
+    v.nullable(v.object({ drinkId: v.string(), savedAt: InstantSchema, usual: UsualSchema })),
+    null,
+  ),
+  /** The keys of damaged data that the user has been told of and has waved away. */
+  damageSeen: v.optional(v.array(v.string()), []),
+});
+
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+
+export const defaultPreferences = (): Preferences => v.parse(PreferencesSchema, {});

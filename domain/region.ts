@@ -1,0 +1,11 @@
+import type { Weekday } from './calendar';
+import type { Separators } from './numbers';
+
+/** How the device is set to write dates, times, numbers and money. */
+export interface Region extends Separators {
+  /** A BCP 47 tag for `Intl`. */
+  tag: string;
+  currency: string;
+  uses24Hours: boolean;
+  weekStartsOn: Weekday;
+}
