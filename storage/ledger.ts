@@ -1,0 +1,147 @@
+import { type Change, monthsTouched, planRebuild } from '@/domain/change';
+import { Fault } from '@/domain/fault';
+import type { Log } from '@/domain/log';
+import type { Settings } from '@/domain/schema';
+import type { Month } from '@/domain/time';
+
+import { monthKey } from './keys';
+import { LogFile } from './logFile';
+import type { Disk } from './types';
+
+export interface LedgerState {
+  log: Log;
+  /** True once every month and bottle is in `log`. */
+  hasHistory: boolean;
+  damagedKeys: readonly string[];
+}
+
+export interface LedgerOptions {
+  disk: Disk;
+  defaults: () => Settings;
+  now: () => number;
+  onState: (state: LedgerState) => void;
+}
+
+/** Works out a change from the log as it is when its turn comes. It may be run more than once. */
+export type Plan = (log: Log, now: number) => Change | undefined;
+
+const BOTTLES_PER_READ = 100;
+const MOST_ATTEMPTS = 20;
+
+/** The one way in and out of the log. Reads and writes take turns, so each sees all that came before. */
+export class Ledger {
+  private file: LogFile | undefined;
+  private hasHistory = false;
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly options: LedgerOptions) {}
+
+  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(job).finally(() => this.publish());
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private publish(): void {
+    if (!this.file) return;
+    const { log, damagedKeys } = this.file;
+    this.options.onState({ log, damagedKeys, hasHistory: this.hasHistory });
+  }
+
+  private get opened(): LogFile {
+    if (!this.file) throw new Fault('historyUnreadable');
+    return this.file;
+  }
+
+  private async load(months: Month[]): Promise<void> {
+    const { disk, defaults, now } = this.options;
+    const file = await LogFile.open(disk, defaults(), now, months);
+    if (this.hasHistory || file.needsRebuild) await readAll(file);
+    if (file.needsRebuild) {
+      const rebuild = planRebuild(file.log, now());
+      if (!(await file.write({ ...rebuild, summary: { ...rebuild?.summary, onboarded: true } }))) {
+        return this.load(months);
+      }
+    }
+    this.file = file;
+  }
+
+  private reload(): Promise<void> {
+    return this.load(Object.keys(this.opened.log.months));
+  }
+
+  private async completeHistory(): Promise<void> {
+    if (this.hasHistory) return;
+    await readAll(this.opened);
+    this.hasHistory = true;
+  }
+
+  open(months: Month[]): Promise<void> {
+    return this.inTurn(() => this.load(months));
+  }
+
+  /** Reads again what another tab may have changed. */
+  refresh(): Promise<void> {
+    return this.inTurn(() => this.reload());
+  }
+
+  async readMonths(months: Month[]): Promise<void> {
+    await this.inTurn(() => this.opened.read(months.map(monthKey)));
+  }
+
+  /** Reads all that is left, at once. */
+  readHistory(): Promise<Log> {
+    return this.inTurn(async () => {
+      await this.completeHistory();
+      return this.opened.log;
+    });
+  }
+
+  /**
+   * Reads all that is left, a month at a time with a pause before each, so that saves and input get their
+   * turn. A month that cannot be read holds up none of the others; the promise rejects at the end.
+   */
+  async readHistorySlowly(pause: () => Promise<void>): Promise<void> {
+    const { months, bottles } = await this.inTurn(() => this.opened.unreadKeys());
+    const parts = months.map((key) => [key]);
+    while (bottles.length > 0) parts.push(bottles.splice(0, BOTTLES_PER_READ));
+    for (const part of parts) {
+      await pause();
+      if (this.hasHistory) return;
+      await this.inTurn(() => this.opened.read(part)).catch(() => undefined);
+    }
+    await this.readHistory();
+  }
+
+  /** Makes one change in one transaction, and gives it once it is on disk. */
+  commit(plan: Plan, needsHistory: (log: Log) => boolean = () => false): Promise<Change | undefined> {
+    return this.inTurn(async () => {
+      for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
+        const file = this.opened;
+        if (needsHistory(file.log)) await this.completeHistory();
+        const change = plan(file.log, this.options.now());
+        if (!change && !file.hasRescues) return undefined;
+        // A month is written whole, so what it already holds must be read first.
+        if (change && (await file.read(monthsTouched(change).map(monthKey)))) continue;
+        if (await file.write(change ?? {})) return change;
+        await this.reload();
+      }
+      throw new Fault('busyElsewhere');
+    });
+  }
+
+  /** Keeps bytes from outside the log that did not parse. */
+  async keepDamaged(key: string, bytes: string): Promise<void> {
+    await this.inTurn(async () => this.opened.setAside({ key, bytes }));
+    await this.commit(() => undefined);
+  }
+
+  damagedBytes(): Promise<Record<string, string | undefined>> {
+    return this.inTurn(() => this.opened.damagedBytes());
+  }
+}
+
+async function readAll(file: LogFile): Promise<void> {
+  const { months, bottles } = await file.unreadKeys();
+  await file.read([...months, ...bottles]);
+}

@@ -1,0 +1,115 @@
+import { applyChange, type Change } from '@/domain/change';
+import { emptyLog, type Log } from '@/domain/log';
+import type { Settings } from '@/domain/schema';
+import type { Month } from '@/domain/time';
+
+import { type Damage, decodeInto, encodeChange } from './codec';
+import {
+  BOTTLES,
+  BRAND_KEYS,
+  DAMAGED,
+  damagedKey,
+  DRINKS,
+  FORMAT_KEY,
+  monthKey,
+  SETTINGS_KEY,
+  SUMMARY_KEY,
+} from './keys';
+import { FORMAT, migrate } from './migrations';
+import type { Disk } from './types';
+
+/** The log as it stands on disk: read in parts, written one change at a time. `Ledger` queues the calls. */
+export class LogFile {
+  log: Log;
+  /** The keys that hold damaged bytes, or will with the next write. */
+  damagedKeys: readonly string[] = [];
+  /** Set when the summary was lost, until it has been rebuilt from the drinks. */
+  needsRebuild = false;
+
+  private summaryText: string | undefined;
+  private readonly keysRead = new Set<string>();
+  /** Moves of damaged bytes that are not on disk yet. Every write carries them, so none is overwritten. */
+  private readonly rescues = new Map<string, string>();
+
+  private constructor(
+    private readonly disk: Disk,
+    defaults: Settings,
+    private readonly now: () => number,
+  ) {
+    this.log = emptyLog(defaults);
+  }
+
+  /** Reads what Today needs, with the months given. A failed read throws: it is never an empty log. */
+  static async open(disk: Disk, defaults: Settings, now: () => number, months: Month[]): Promise<LogFile> {
+    const keys = [SUMMARY_KEY, SETTINGS_KEY, ...BRAND_KEYS, ...months.map(monthKey)];
+    const [format, ...texts] = await disk.read([FORMAT_KEY, ...keys]);
+    const isVersion = format !== undefined && /^[1-9]\d*$/.test(format);
+    if (isVersion && Number(format) !== FORMAT) {
+      await migrate(disk, Number(format));
+      return LogFile.open(disk, defaults, now, months);
+    }
+
+    const file = new LogFile(disk, defaults, now);
+    file.summaryText = texts[0];
+    file.take(keys, texts);
+    if (format !== undefined && !isVersion) file.setAside({ key: FORMAT_KEY, bytes: format, salvage: '' });
+    // Every write counts a revision, so none with other keys about means that the summary was lost.
+    file.needsRebuild = file.log.summary.revision === 0 && (await disk.keys()).length > 0;
+    return file;
+  }
+
+  get hasRescues(): boolean {
+    return this.rescues.size > 0;
+  }
+
+  private take(keys: readonly string[], texts: readonly (string | undefined)[]): void {
+    const { log, damage } = decodeInto(this.log, keys, texts);
+    this.log = log;
+    for (const key of keys) this.keysRead.add(key);
+    for (const found of damage) this.setAside(found);
+  }
+
+  /** Moves bytes that did not parse to a key of their own, with the next write. */
+  setAside({ key, bytes, salvage }: Pick<Damage, 'key' | 'bytes'> & Partial<Damage>): void {
+    const home = damagedKey(key, this.now());
+    this.rescues.set(home, bytes);
+    if (salvage !== undefined) this.rescues.set(key, salvage);
+    this.damagedKeys = [...this.damagedKeys, home];
+  }
+
+  /** Reads those of the keys that have not been read. Gives false if there were none. */
+  async read(keys: readonly string[]): Promise<boolean> {
+    const unread = keys.filter((key) => !this.keysRead.has(key));
+    if (unread.length > 0) this.take(unread, await this.disk.read(unread));
+    return unread.length > 0;
+  }
+
+  /** The stored months, newest first, and bottles that have not been read. */
+  async unreadKeys(): Promise<{ months: string[]; bottles: string[] }> {
+    const stored = await this.disk.keys();
+    const under = (prefix: string): string[] =>
+      stored.filter((key) => key.startsWith(prefix) && !this.keysRead.has(key));
+    const unknown = under(DAMAGED).filter((key) => !this.damagedKeys.includes(key));
+    if (unknown.length > 0) this.damagedKeys = [...this.damagedKeys, ...unknown];
+    return { months: under(DRINKS).sort().reverse(), bottles: under(BOTTLES) };
+  }
+
+  async damagedBytes(): Promise<Record<string, string | undefined>> {
+    const texts = await this.disk.read(this.damagedKeys);
+    return Object.fromEntries(
+      this.damagedKeys.map((key, index) => [key, texts[index] ?? this.rescues.get(key)]),
+    );
+  }
+
+  /** One transaction. Memory changes only once it is on disk. Gives false if another tab wrote first. */
+  async write(change: Change): Promise<boolean> {
+    const log = applyChange(this.log, change);
+    const entries = new Map([...this.rescues, ...encodeChange(log, change)]);
+    if (!(await this.disk.write([...entries], { key: SUMMARY_KEY, value: this.summaryText }))) return false;
+    this.log = log;
+    this.summaryText = entries.get(SUMMARY_KEY);
+    this.rescues.clear();
+    for (const key of entries.keys()) if (!key.startsWith(DAMAGED)) this.keysRead.add(key);
+    return true;
+  }
+}

@@ -1,0 +1,14 @@
+export type Entry = readonly [key: string, value: string];
+
+/** Text under keys, with transactions. An empty value stands for no value: a transaction cannot remove a key. */
+export interface Disk {
+  read(keys: readonly string[]): Promise<(string | undefined)[]>;
+  keys(): Promise<string[]>;
+  /**
+   * Writes all the entries or none. Gives false, and writes nothing, if `guard` no longer holds the value
+   * named, which means that another browser tab has written since.
+   */
+  write(entries: readonly Entry[], guard: { key: string; value: string | undefined }): Promise<boolean>;
+  /** Calls back when another browser tab has written. */
+  watch(onWrite: () => void): () => void;
+}
