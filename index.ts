@@ -1,0 +1,2 @@
+import '@/store/openEarly';
+import 'expo-router/entry';

@@ -1,0 +1,3 @@
+export function buzzSaved(): void {
+  navigator.vibrate?.(10);
+}

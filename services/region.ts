@@ -1,0 +1,22 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { Weekday } from '@/domain/calendar';
+import { readCurrency } from '@/domain/money';
+import type { Region } from '@/domain/region';
+
+export function deviceRegion(): Region {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    // The language and the region are set apart on iOS: English in the Netherlands writes 4,50.
+    tag: [locale.languageCode ?? 'en', locale.languageScriptCode, locale.regionCode]
+      .filter(Boolean)
+      .join('-'),
+    decimal: locale.decimalSeparator ?? '.',
+    group: locale.digitGroupingSeparator ?? ',',
+    currency: readCurrency(locale.currencyCode ?? '') ?? 'USD',
+    uses24Hours: calendar.uses24hourClock ?? true,
+    // Foundation counts from 1 for Sunday.
+    weekStartsOn: ((calendar.firstWeekday ?? 1) - 1) as Weekday,
+  };
+}

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+import { type Day, type Month, monthOf } from '@/domain/time';
+
+import { useClock, useToday } from './clock';
+
+/** Undefined means "today's", which follows the clock past midnight. */
+const useChoice = create<{ day?: Day; month?: Month }>(() => ({}));
+
+export function useCalendar(): { day: Day; month: Month; today: Day } {
+  const today = useToday();
+  const { day = today, month = monthOf(day) } = useChoice();
+  return { day, month, today };
+}
+
+/** The selected day, unless it is today. */
+export const useChosenDay = (): Day | undefined => useChoice(({ day }) => day);
+
+export const selectDay = (day: Day): void =>
+  useChoice.setState({ day: day === useClock.getState().today ? undefined : day, month: undefined });
+
+export const showMonth = (month: Month): void => useChoice.setState({ month });
+export const goToToday = (): void => useChoice.setState({}, true);

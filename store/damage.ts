@@ -1,0 +1,19 @@
+import { shareTextFile } from '@/services/textFiles';
+
+import { ledger, useLog } from './log';
+import { updatePreferences, usePreferences } from './preferences';
+
+export const useHasDamage = (): boolean => useLog(({ damagedKeys }) => damagedKeys.length > 0);
+
+export function useHasNewDamage(): boolean {
+  const seen = usePreferences(({ damageSeen }) => damageSeen);
+  return useLog(({ damagedKeys }) => damagedKeys.some((key) => !seen.includes(key)));
+}
+
+export const acknowledgeDamage = (): Promise<void> =>
+  updatePreferences(() => ({ damageSeen: [...useLog.getState().damagedKeys] }));
+
+export async function shareDamagedData(): Promise<void> {
+  const text = JSON.stringify(await ledger.damagedBytes(), null, 2);
+  await shareTextFile('coffee-log-damaged-data.json', 'application/json', text);
+}

@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+
+import type { Change } from '@/domain/change';
+import { emptyLog, type Log } from '@/domain/log';
+import { defaultSettings, type Settings } from '@/domain/schema';
+import { disk } from '@/storage/disk';
+import { Ledger, type LedgerState, type Plan } from '@/storage/ledger';
+
+import { tick, useRegion } from './clock';
+
+const defaults = (): Settings => defaultSettings(useRegion.getState().currency);
+
+export const useLog = create<LedgerState>(() => ({
+  log: emptyLog(defaults()),
+  hasHistory: false,
+  damagedKeys: [],
+}));
+
+export const currentLog = (): Log => useLog.getState().log;
+
+export const ledger = new Ledger({
+  disk,
+  defaults,
+  now: () => Date.now(),
+  onState(state) {
+    // The clock moves with each write, so a drink just saved is in "remaining" in the same frame.
+    if (state.log.summary.revision !== currentLog().summary.revision) tick();
+    useLog.setState(state);
+  },
+});
+
+/** The one path by which anything in the log changes. It resolves once the change is on disk. */
+export const commit = (plan: Plan, needsHistory?: (log: Log) => boolean): Promise<Change | undefined> =>
+  ledger.commit(plan, needsHistory);
+
+export const WHOLE_HISTORY = (): boolean => true;

@@ -1,0 +1,3 @@
+import { openLog } from './startup';
+
+void openLog();

@@ -1,0 +1,65 @@
+import { create } from 'zustand';
+
+import { monthsBetween, shiftDay } from '@/domain/calendar';
+import { planRebuild } from '@/domain/change';
+import { planPurge } from '@/domain/plans';
+import type { Day, Month } from '@/domain/time';
+import { RECENT_DAYS } from '@/domain/usuals';
+import { watchForeground } from '@/services/foreground';
+import { whenIdle } from '@/services/idle';
+import { disk } from '@/storage/disk';
+
+import { startClock, tick, useClock } from './clock';
+import { commit, ledger, WHOLE_HISTORY } from './log';
+import { attempt } from './notices';
+import { loadPreferences } from './preferences';
+import { rankUsuals } from './usuals';
+
+type Startup = { phase: 'opening' | 'open' } | { phase: 'failed'; error: unknown };
+
+export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
+
+/** Tomorrow is among them: after a flight west, a drink of an hour ago may be dated then. */
+const recentMonths = (today: Day): Month[] =>
+  monthsBetween(shiftDay(today, -RECENT_DAYS), shiftDay(today, 2));
+
+let opening: Promise<void> | undefined;
+
+/** Reads what Today needs. The entry file calls it first, so that the disk works while the rest starts. */
+export function openLog(): Promise<void> {
+  opening ??= Promise.all([ledger.open(recentMonths(tick().today)), attempt('read', loadPreferences)]).then(
+    () => {
+      rankUsuals();
+      useStartup.setState({ phase: 'open' }, true);
+    },
+    (error: unknown) => {
+      opening = undefined;
+      useStartup.setState({ phase: 'failed', error }, true);
+    },
+  );
+  return opening;
+}
+
+async function readAndTidyHistory(): Promise<void> {
+  await whenIdle();
+  if (!(await attempt('read', () => ledger.readHistorySlowly(whenIdle)))) return;
+  await attempt('save', async () => {
+    await commit(planRebuild, WHOLE_HISTORY);
+    await commit(planPurge, WHOLE_HISTORY);
+  });
+}
+
+/** All that goes on behind the screens while the app is open. Gives the function that stops it. */
+export function startBackgroundWork(): () => void {
+  void readAndTidyHistory();
+  const stops = [
+    startClock(),
+    watchForeground(rankUsuals),
+    disk.watch(() => void attempt('read', () => ledger.refresh())),
+    useClock.subscribe(({ today }, before) => {
+      if (today !== before.today)
+        void attempt('read', () => ledger.readMonths(recentMonths(today)).then(rankUsuals));
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
