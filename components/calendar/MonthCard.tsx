@@ -1,0 +1,67 @@
+import { type ReactNode, useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { IconButton } from '@/components/ui/Button';
+import { FeatureCard } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
+import { SidewaysDrag } from '@/components/ui/SidewaysDrag';
+import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useWidth';
+import { SPACE } from '@/constants/theme';
+import { firstDayOf, shiftMonth } from '@/domain/calendar';
+import type { Day } from '@/domain/time';
+import { selectDay, showMonth, useCalendar } from '@/store/calendar';
+
+import { MonthGrid } from './MonthGrid';
+
+const TURN_DISTANCE = 50;
+
+export function MonthCard(): ReactNode {
+  const format = useFormat();
+  const { day, month, today } = useCalendar();
+  const isNarrow = useIsNarrow();
+  const turn = useCallback((by: number) => showMonth(shiftMonth(month, by)), [month]);
+
+  // A browser sends a click when a mouse drag ends, and that chooses no day.
+  const isDragging = useRef(false);
+  const drag = useCallback(() => void (isDragging.current = true), []);
+  const release = useCallback(
+    (distance: number) => {
+      setTimeout(() => (isDragging.current = false));
+      if (Math.abs(distance) > TURN_DISTANCE) turn(-Math.sign(distance));
+    },
+    [turn],
+  );
+  const select = useCallback((chosen: Day) => void (isDragging.current || selectDay(chosen)), []);
+
+  return (
+    <FeatureCard style={[styles.card, isNarrow && styles.narrow]}>
+      <View style={layout.spread}>
+        <IconButton
+          testID="previous-month"
+          icon="chevron-back"
+          label={format.t('calendar.previous')}
+          onPress={() => turn(-1)}
+        />
+        <Text testID="month-title" role="heading" aria-live="polite" variant="heading" style={layout.shrink}>
+          {format.day(firstDayOf(month), 'monthAndYear')}
+        </Text>
+        <IconButton
+          testID="next-month"
+          icon="chevron-forward"
+          label={format.t('calendar.next')}
+          onPress={() => turn(1)}
+        />
+      </View>
+      <SidewaysDrag testID="month-drag" onMove={drag} onEnd={release}>
+        <MonthGrid month={month} today={today} selected={day} onSelect={select} />
+      </SidewaysDrag>
+    </FeatureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: SPACE.xs, paddingTop: 0 },
+  narrow: { marginHorizontal: -SPACE.gap, paddingHorizontal: 1 },
+});

@@ -1,0 +1,70 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { layout } from '@/components/ui/layout';
+import { Caption } from '@/components/ui/Text';
+import { totalMg } from '@/domain/caffeine';
+import { firstDayOf, lastDayOf, weeksOf } from '@/domain/calendar';
+import { byDay } from '@/domain/log';
+import { type Day, type Month, monthOf } from '@/domain/time';
+import { useDailyLimit, useDrinksOnDays } from '@/store/selectors';
+
+import { DayCell } from './DayCell';
+
+interface Props {
+  month: Month;
+  today: Day;
+  selected?: Day;
+  onSelect: (day: Day) => void;
+}
+
+export const MonthGrid = memo(function MonthGrid({ month, today, selected, onSelect }: Props) {
+  const format = useFormat();
+  const { weekStartsOn } = format.region;
+  const limitMg = useDailyLimit();
+  const weeks = useMemo(() => weeksOf(month, weekStartsOn), [month, weekStartsOn]);
+  const drinks = useDrinksOnDays(firstDayOf(month), lastDayOf(month));
+  const days = useMemo(() => byDay(drinks), [drinks]);
+
+  return (
+    <View role="radiogroup" aria-label={format.day(firstDayOf(month), 'monthAndYear')}>
+      <View aria-hidden testID="weekdays" style={[styles.week, styles.weekdays]}>
+        {weeks[0]?.map((day, column) => (
+          <Caption key={column} maxFontSizeMultiplier={1.3} style={[layout.fill, layout.centerText]}>
+            {format.day(day, 'weekdayLetter')}
+          </Caption>
+        ))}
+      </View>
+      {/* Keys are places in the grid, so turning a month refills the cells and builds no new ones. */}
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, column) => {
+            if (monthOf(day) !== month) return <View key={column} style={styles.blank} />;
+            const ofDay = days.get(day) ?? [];
+            return (
+              <DayCell
+                key={column}
+                day={day}
+                cups={ofDay.length}
+                mg={totalMg(ofDay)}
+                limitMg={limitMg}
+                cover={ofDay.findLast((drink) => drink.photoPath !== undefined) ?? ofDay.at(-1)}
+                isToday={day === today}
+                isSelected={day === selected}
+                onSelect={onSelect}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  weekdays: { paddingBottom: 4 },
+  // The border makes it as wide as a day.
+  blank: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DrinkList } from '@/components/drink/DrinkList';
+import { UsualButtons } from '@/components/drink/UsualButtons';
+import { joinFacts } from '@/components/format/format';
+import { useFormat } from '@/components/format/useFormat';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/HistoryWait';
+import { layout } from '@/components/ui/layout';
+import { Hint, Text } from '@/components/ui/Text';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { totalMg } from '@/domain/caffeine';
+import { spending } from '@/domain/money';
+import { monthOf } from '@/domain/time';
+import { goToToday, useCalendar } from '@/store/calendar';
+import { useDailyLimit, useDrinksOnDays, useMonthsOf } from '@/store/selectors';
+
+export function SelectedDay(): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { day, month, today } = useCalendar();
+  const limit = useDailyLimit();
+  const drinks = useDrinksOnDays(day);
+  const { isRead } = useMonthsOf(day, day);
+  const isAhead = day > today;
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  if (!isRead) return <Spinner />;
+
+  return (
+    <>
+      <View style={[layout.spread, styles.header]}>
+        <View style={layout.fill}>
+          <Text testID="selected-day" role="heading" variant="heading">
+            {format.day(day, isThisYear ? 'short' : 'full')}
+          </Text>
+          <Hint testID="day-summary">
+            {joinFacts(
+              t('unit.cups', { count: drinks.length }),
+              t('unit.ofLimit', { mg: totalMg(drinks), limit }),
+              format.sums(spending(drinks)),
+            )}
+          </Hint>
+        </View>
+        {(day !== today || month !== monthOf(today)) && (
+          <Button testID="go-to-today" kind="soft" label={t('calendar.goToToday')} onPress={goToToday} />
+        )}
+      </View>
+      {!isAhead && <UsualButtons day={day === today ? undefined : day} />}
+      {drinks.length > 0 ? (
+        <DrinkList drinks={drinks} />
+      ) : (
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={t(isAhead ? 'calendar.future' : 'calendar.empty')}
+          hint={t(isAhead ? 'calendar.futureHint' : 'calendar.emptyHint')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: TOUCH_TARGET } });

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { joinFacts } from '@/components/format/format';
+import { useDrinkTime, useFormat } from '@/components/format/useFormat';
+import { Card } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { bottleIndexOf } from '@/domain/bottles';
+import { sourceOf } from '@/domain/lookup';
+import { priceOf } from '@/domain/money';
+import type { Drink } from '@/domain/schema';
+import { dayOf } from '@/domain/time';
+import { useBrandName } from '@/store/selectors';
+
+import { usePerKg } from './usePerKg';
+
+/** Every field that a drink has filled. */
+export function DrinkFacts({ drink }: { drink: Drink }): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const price = priceOf(drink);
+  const facts = [
+    [t('detail.type'), t(`drinkType.${drink.drinkType}`)],
+    [t('form.size'), t('unit.amountMl', { ml: drink.sizeMl })],
+    [t('form.caffeine'), joinFacts(format.mg(drink.caffeineMg), usePerKg(drink.caffeineMg))],
+    [t('detail.source'), sourceOf(drink.nutritionSourceId)],
+    [t('detail.when'), joinFacts(format.day(dayOf(drink), 'full'), useDrinkTime(drink))],
+    [t('form.brand'), useBrandName(drink)],
+    [t('form.price'), price && format.money(price)],
+    [t('form.place'), drink.placeName],
+    [t('form.address'), drink.address],
+    [t('form.note'), drink.note],
+    [t('detail.bottle'), t('detail.bottleNumber', { index: bottleIndexOf(drink.bottleId) })],
+  ];
+  return (
+    <Card testID="drink-facts">
+      {facts.map(
+        ([label, value]) =>
+          value !== undefined && (
+            <View accessible key={label} style={layout.columns}>
+              <Text color="secondary">{label}</Text>
+              <Text selectable style={[layout.fill, layout.rightText]}>
+                {value}
+              </Text>
+            </View>
+          ),
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { goBack } from '@/components/navigation/routes';
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
+import { Button } from '@/components/ui/Button';
+import { ProblemNotice } from '@/components/ui/Notice';
+import { useOnce } from '@/components/ui/useOnce';
+import { type Draft, isChanged } from '@/domain/draft';
+import { type DraftFaults, type DraftReading, readDraft } from '@/domain/readDraft';
+import type { Drink } from '@/domain/schema';
+import { tick, useClock } from '@/store/clock';
+import { newDrinkId, saveDrink } from '@/store/drinks';
+import type { Problem } from '@/store/notices';
+
+import { CupSection } from './CupSection';
+import { Impact } from './Impact';
+import { PlaceSection } from './PlaceSection';
+import { PurchaseSection } from './PurchaseSection';
+import { TimeSection } from './TimeSection';
+
+const SECTIONS = [
+  { Section: CupSection, fields: ['name', 'size', 'caffeine'] },
+  { Section: TimeSection, fields: ['day', 'time'] },
+  { Section: PurchaseSection, fields: ['brand', 'price', 'currency'] },
+  { Section: PlaceSection, fields: ['place', 'address', 'note'] },
+] as const;
+
+const NO_FAULTS: DraftFaults = {};
+
+interface Props {
+  title: string;
+  initial: Draft;
+  edited?: Drink;
+}
+
+export function DrinkForm({ title, initial, edited }: Props): ReactNode {
+  const { t, region } = useFormat();
+  const clock = useClock();
+  const [id] = useState(() => edited?.id ?? newDrinkId());
+  const [draft, update] = useState(initial);
+  const [hasTried, setTried] = useState(false);
+  const [problem, setProblem] = useState<Problem>();
+  const [isSaved, setSaved] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const sectionViews = useRef<(View | null)[]>([]);
+
+  const readAt = ({ now, zone }: typeof clock): DraftReading =>
+    readDraft(draft, { now, zone, separators: region, keptInstant: edited?.consumedAt });
+  const reading = readAt(clock);
+
+  useLeaveGuard(!isSaved && isChanged(draft, initial), {
+    title: t('form.discardTitle'),
+    body: t('form.discardBody'),
+    yes: t('form.discard'),
+    no: t('form.keepEditing'),
+  });
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
+
+  function scrollToFirst(faults: DraftFaults): void {
+    const index = SECTIONS.findIndex(({ fields }) => fields.some((field) => faults[field]));
+    sectionViews.current[index]?.measure((_x, y) => scroller.current?.scrollTo({ y, animated: false }));
+  }
+
+  const [save, isSaving] = useOnce(async () => {
+    if (isSaved) return;
+    const { input, faults } = readAt(tick());
+    setTried(true);
+    setProblem(undefined);
+    if (!input) return scrollToFirst(faults);
+    try {
+      await saveDrink(id, input, { isNew: !edited });
+      setSaved(true);
+    } catch (error) {
+      setProblem({ attempt: 'save', error });
+    }
+  });
+
+  const footer = (
+    <>
+      {problem && <ProblemNotice problem={problem} />}
+      {reading.dose && <Impact dose={reading.dose} drinkId={id} />}
+      <Button testID="save-drink" label={t('form.save')} busy={isSaving} onPress={save} />
+    </>
+  );
+  return (
+    <StackScreen title={title} footer={footer} scrollRef={scroller}>
+      {SECTIONS.map(({ Section, fields }, index) => (
+        <View key={fields[0]} collapsable={false} ref={(view) => void (sectionViews.current[index] = view)}>
+          <Section draft={draft} faults={hasTried ? reading.faults : NO_FAULTS} update={update} />
+        </View>
+      ))}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { layout } from '@/components/ui/layout';
+import { Hint } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { showsMoment, withMoment } from '@/domain/draft';
+import { isFromAnotherZone, type Moment, momentIn, offsetText } from '@/domain/time';
+import { tick, useClock } from '@/store/clock';
+
+import { bindField, type SectionProps } from './section';
+
+const MINUTES_AGO = [0, 15, 30, 60];
+
+export function TimeSection(section: SectionProps): ReactNode {
+  const { draft, update } = section;
+  const format = useFormat();
+  const { t } = format;
+  const { now, zone } = useClock();
+  const before = (instant: number, minutes: number): Moment =>
+    momentIn(zone, instant - minutes * millisecondsInMinute);
+  function chipLabel(minutes: number): string {
+    if (minutes === 0) return t('form.now');
+    return minutes === 60 ? t('form.hourAgo') : t('form.minutesAgo', { minutes });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.fields}>
+        {(['day', 'time'] as const).map((field) => {
+          const { onChangeText, ...bound } = bindField(section, format, field);
+          const mode = field === 'day' ? 'date' : 'time';
+          return (
+            <DateTimeField
+              key={field}
+              {...bound}
+              mode={mode}
+              onChange={onChangeText}
+              frameStyle={styles.field}
+            />
+          );
+        })}
+      </View>
+      {isFromAnotherZone(zone, draft.moment) && (
+        <Hint>{t('form.otherZone', { offset: offsetText(draft.moment.utcOffset) })}</Hint>
+      )}
+      <View role="radiogroup" aria-label={t('form.time')} style={layout.wrap}>
+        {MINUTES_AGO.map((minutes) => (
+          <Chip
+            key={minutes}
+            testID={`ago-${minutes}`}
+            label={chipLabel(minutes)}
+            aria-label={minutes === 0 ? undefined : t('form.minutesAgoLabel', { minutes })}
+            selected={showsMoment(draft, before(now, minutes))}
+            onPress={() => {
+              const moment = before(tick().now, minutes);
+              update((current) => withMoment(current, moment));
+            }}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

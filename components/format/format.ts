@@ -1,0 +1,97 @@
+import type { TFunction } from 'i18next';
+
+import { currencyDecimals, majorUnits, type Money } from '@/domain/money';
+import type { FieldFault } from '@/domain/readDraft';
+import type { Region } from '@/domain/region';
+import type { Usual } from '@/domain/schema';
+import { clockText, type Day, dayStart, minuteOfDay, type Moment, offsetText } from '@/domain/time';
+
+import { fieldFaultText } from './faults';
+
+const DATE_STYLES = {
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  month: { month: 'short' },
+  weekday: { weekday: 'short' },
+  weekdayLetter: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Puts values into words as the device's region writes them. */
+export interface Format {
+  t: TFunction;
+  region: Region;
+  day(day: Day, style?: DateStyle): string;
+  clock(minute: number): string;
+  time(moment: Moment): string;
+  timeWithOffset(moment: Moment): string;
+  number(value: number, decimals?: number): string;
+  money(money: Money): string;
+  sums(sums: readonly Money[]): string;
+  mg(mg: number): string;
+  name(cup: Pick<Usual, 'drinkType' | 'customName'>): string;
+  fault(fault: FieldFault | undefined): string | undefined;
+}
+
+/** Intl's formatters are slow to make, so each is made when first needed and kept. */
+function kept<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? make(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+export function createFormat(t: TFunction, region: Region): Format {
+  // The grid and the stored dates are Gregorian, so their names must be too.
+  const dates = kept(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(`${region.tag}-u-ca-gregory`, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  );
+  const numbers = kept(
+    (decimals: number) => new Intl.NumberFormat(region.tag, { maximumFractionDigits: decimals }),
+  );
+  const currencies = kept((currency: string) => {
+    const digits = currencyDecimals(currency);
+    return new Intl.NumberFormat(region.tag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  });
+
+  function clock(minute: number): string {
+    if (region.uses24Hours) return clockText(minute);
+    const hour = Math.floor(minute / 60);
+    const time = `${hour % 12 || 12}${clockText(minute).slice(2)}`;
+    return t(hour < 12 ? 'unit.morning' : 'unit.afternoon', { time });
+  }
+  const time = (moment: Moment): string => clock(minuteOfDay(moment));
+  const money = (amount: Money): string => currencies(amount.currency).format(majorUnits(amount));
+
+  return {
+    t,
+    region,
+    clock,
+    time,
+    money,
+    day: (day, style = 'short') => dates(style).format(dayStart(day)),
+    timeWithOffset: (moment) =>
+      t('unit.withOffset', { time: time(moment), offset: offsetText(moment.utcOffset) }),
+    number: (value, decimals = 0) => numbers(decimals).format(value),
+    sums: (sums) => sums.map(money).join(', '),
+    mg: (mg) => t('unit.amountMg', { mg: Math.round(mg) }),
+    name: (cup) => cup.customName ?? t(`drinkType.${cup.drinkType}`),
+    fault: (fault) => fault && fieldFaultText(t, fault, region),
+  };
+}
+
+/** Facts on one line, leaving out those that are missing. */
+export const joinFacts = (...facts: (string | false | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');

@@ -1,0 +1,63 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/layout';
+import { Notice, ProblemNotice } from '@/components/ui/Notice';
+import { useTheme } from '@/components/ui/theme';
+import { openLog } from '@/store/startup';
+
+import { Providers } from './Providers';
+
+function Centered({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.page, { backgroundColor: useTheme().page }]}>
+      <View style={[layout.readable, layout.stack]}>{children}</View>
+    </View>
+  );
+}
+
+export function OpenFailure({ error }: { error: unknown }): ReactNode {
+  const { t } = useFormat();
+  return (
+    <Centered>
+      <EmptyState icon="lock-closed-outline" title={t('fault.openTitle')} hint={t('fault.openBody')} />
+      <ProblemNotice problem={{ attempt: 'read', error }} />
+      <Button testID="retry" label={t('common.retry')} onPress={() => void openLog()} />
+    </Centered>
+  );
+}
+
+export function NotFound(): ReactNode {
+  const { t } = useFormat();
+  return (
+    <Centered>
+      <EmptyState icon="help-circle-outline" title={t('common.notFound')} />
+      <Button label={t('common.goHome')} onPress={() => router.replace('/')} />
+    </Centered>
+  );
+}
+
+function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useFormat();
+  return (
+    <Centered>
+      <EmptyState icon="warning-outline" title={t('fault.crashTitle')} hint={t('fault.crashBody')} />
+      <Notice isProblem text={error.message} />
+      <Button label={t('common.retry')} onPress={() => void retry()} />
+    </Centered>
+  );
+}
+
+export function CrashScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Providers>
+      <Crash {...props} />
+    </Providers>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, justifyContent: 'center' } });

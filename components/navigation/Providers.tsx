@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { RegionalFormat } from '@/components/format/useFormat';
+import { ChosenTheme } from '@/components/ui/theme';
+import { i18n } from '@/locales';
+
+export function Providers({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <I18nextProvider i18n={i18n}>
+      <RegionalFormat>
+        <ChosenTheme>{children}</ChosenTheme>
+      </RegionalFormat>
+    </I18nextProvider>
+  );
+}

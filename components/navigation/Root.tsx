@@ -1,0 +1,73 @@
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo } from 'react';
+
+import { QuestionHost } from '@/components/ui/ask';
+import { followMotionSetting } from '@/components/ui/motion';
+import { useTheme } from '@/components/ui/theme';
+import { Toast } from '@/components/ui/Toast';
+import { useLog } from '@/store/log';
+import { openLog, startBackgroundWork, useStartup } from '@/store/startup';
+
+import { OpenFailure } from './DeadEnds';
+import { Providers } from './Providers';
+
+void SplashScreen.preventAutoHideAsync();
+
+const MODAL = { presentation: 'fullScreenModal' } as const;
+
+function Screens(): ReactNode {
+  const theme = useTheme();
+  const isOnboarded = useLog(({ log }) => log.summary.onboarded);
+  useEffect(() => startBackgroundWork(), []);
+  const navigationTheme = useMemo(() => {
+    const base = theme.scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: theme.page } };
+  }, [theme]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="add" options={MODAL} />
+          <Stack.Screen name="edit/[id]" options={MODAL} />
+          <Stack.Screen name="drink/[id]" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+function App(): ReactNode {
+  const theme = useTheme();
+  const startup = useStartup();
+  useEffect(() => {
+    void openLog();
+    return followMotionSetting();
+  }, []);
+  useEffect(() => {
+    if (startup.phase !== 'opening') SplashScreen.hide();
+  }, [startup.phase]);
+
+  return (
+    <>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      {startup.phase === 'open' && <Screens />}
+      {startup.phase === 'failed' && <OpenFailure error={startup.error} />}
+      <Toast />
+      <QuestionHost />
+    </>
+  );
+}
+
+export function Root(): ReactNode {
+  return (
+    <Providers>
+      <App />
+    </Providers>
+  );
+}

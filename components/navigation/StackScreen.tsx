@@ -1,0 +1,88 @@
+import { type ReactNode, type Ref, useEffect } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormat } from '@/components/format/useFormat';
+import { IconButton } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { themedStyles } from '@/components/ui/theme';
+import { SPACE } from '@/constants/theme';
+import { clearNews } from '@/store/notices';
+
+import { goBack } from './routes';
+
+interface FrameProps {
+  /** Without one there is no header, and so no way back. */
+  title?: string;
+  /** Stays in reach at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A page over the tabs, with a way back. */
+export function StackFrame({ title, footer, children }: FrameProps): ReactNode {
+  const { t } = useFormat();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A toast from the screen before would lie over the back button.
+  useEffect(clearNews, []);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The footer's room for the home bar is not needed above the keyboard.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {title !== undefined && (
+        <View style={[layout.readable, styles.header]}>
+          <IconButton testID="go-back" icon="chevron-back" label={t('common.back')} onPress={goBack} />
+          <Text role="heading" variant="heading" numberOfLines={1} style={layout.fill}>
+            {title}
+          </Text>
+        </View>
+      )}
+      {children}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACE.gap }]}>
+          <View style={[layout.readable, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function StackScreen({
+  scrollRef,
+  children,
+  ...frame
+}: FrameProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <StackFrame {...frame}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[
+          layout.readable,
+          layout.stack,
+          { paddingBottom: SPACE.md + (frame.footer ? 0 : insets.bottom) },
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </StackFrame>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingLeft: SPACE.xs },
+  footer: {
+    backgroundColor: theme.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.border,
+  },
+  footerContent: { gap: SPACE.sm, paddingTop: SPACE.gap },
+}));

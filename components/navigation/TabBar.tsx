@@ -1,0 +1,115 @@
+import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/components/format/useFormat';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { themedStyles, useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useWidth';
+import { RADIUS, SHADOW, SPACE, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useChosenDay } from '@/store/calendar';
+import { useToday } from '@/store/clock';
+
+import { openAdd } from './routes';
+
+export const TABS = [
+  { route: 'index', name: 'today', icon: 'cafe' },
+  { route: 'collection', name: 'collection', icon: 'albums' },
+  { route: 'calendar', name: 'calendar', icon: 'calendar' },
+  { route: 'stats', name: 'stats', icon: 'stats-chart' },
+  { route: 'settings', name: 'settings', icon: 'settings' },
+] as const;
+
+/** On the calendar it adds to the selected day, and is off for a day still to come. */
+function AddButton({ isOnCalendar }: { isOnCalendar: boolean }): ReactNode {
+  const format = useFormat();
+  const styles = useStyles();
+  const today = useToday();
+  const chosenDay = useChosenDay();
+  const day = isOnCalendar ? chosenDay : undefined;
+  return (
+    <Touchable
+      testID="add-drink"
+      aria-label={day ? format.t('tabs.addOn', { day: format.day(day) }) : format.t('tabs.add')}
+      disabled={day !== undefined && day > today}
+      onPress={() => openAdd({ day })}
+      style={[layout.center, styles.add]}
+    >
+      <Icon name="add" size={30} color="onAccent" />
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useFormat();
+  const styles = useStyles();
+  const theme = useTheme();
+  const isNarrow = useIsNarrow();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View style={[styles.place, layout.passThrough, { paddingBottom: Math.max(insets.bottom, SPACE.gap) }]}>
+      <LinearGradient
+        colors={[`${theme.page}00`, theme.page]}
+        style={[StyleSheet.absoluteFill, layout.untouchable]}
+      />
+      <View style={[layout.readable, layout.row, layout.passThrough, isNarrow && styles.narrow]}>
+        <View style={styles.shadow}>
+          <BlurView intensity={60} tint={theme.scheme} style={styles.blur} />
+          <View role="tablist" style={styles.tabs}>
+            {TABS.map(({ route, name, icon }) => {
+              const isCurrent = route === current;
+              const color = isCurrent ? 'accent' : 'secondary';
+              return (
+                <Touchable
+                  key={route}
+                  role="tab"
+                  aria-selected={isCurrent}
+                  aria-label={t(`tabs.${name}`)}
+                  testID={`tab-${name}`}
+                  onPress={() => navigation.navigate(route)}
+                  style={[layout.center, styles.tab]}
+                >
+                  <Icon name={isCurrent ? icon : `${icon}-outline`} color={color} />
+                  <Text color={color} allowFontScaling={false} numberOfLines={1} style={styles.label}>
+                    {t(`tabs.${name}`)}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+        </View>
+        <AddButton isOnCalendar={current === 'calendar'} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  place: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: SPACE.md },
+  narrow: { paddingHorizontal: SPACE.xs, gap: SPACE.xs },
+  shadow: { flex: 1, borderRadius: RADIUS.pill, boxShadow: SHADOW.raised },
+  blur: { ...StyleSheet.absoluteFill, borderRadius: TAB_BAR_HEIGHT / 2, overflow: 'hidden' },
+  tabs: {
+    flexDirection: 'row',
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.frost,
+  },
+  tab: { flexGrow: 1, gap: 2 },
+  label: { fontSize: 10, fontWeight: '600' },
+  add: {
+    width: TAB_BAR_HEIGHT,
+    height: TAB_BAR_HEIGHT,
+    borderRadius: RADIUS.pill,
+    backgroundColor: theme.accent,
+    boxShadow: SHADOW.raised,
+  },
+}));

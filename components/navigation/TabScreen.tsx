@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { Animated, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { themedStyles } from '@/components/ui/theme';
+import { SPACE, TAB_BAR_HEIGHT, TOUCH_TARGET } from '@/constants/theme';
+
+const TITLE_HEIGHT = 52;
+
+interface TitleProps {
+  title: string;
+  /** Stands at the right of the large title. */
+  accessory?: ReactNode;
+}
+
+interface FrameProps extends TitleProps {
+  /** Renders the scrolling part, which starts with the large title. */
+  children: (scrollProps: ScrollViewProps, largeTitle: ReactNode) => ReactNode;
+}
+
+/** A tab's page: a large title that collapses into a bar, and room below for the floating tabs. */
+export function TabFrame({ title, accessory, children }: FrameProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const opacity = scrolled.interpolate({
+    inputRange: [24, TITLE_HEIGHT],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
+  const scrollProps: ScrollViewProps = {
+    onScroll: ({ nativeEvent }) => scrolled.setValue(nativeEvent.contentOffset.y),
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    automaticallyAdjustKeyboardInsets: true,
+    contentContainerStyle: [layout.readable, { paddingBottom: insets.bottom + TAB_BAR_HEIGHT + SPACE.xl }],
+  };
+  const largeTitle = (
+    <View style={[layout.spread, styles.title]}>
+      <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+
+  return (
+    <View
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {children(scrollProps, largeTitle)}
+      <Animated.View
+        aria-hidden
+        style={[layout.center, layout.untouchable, styles.bar, { top: insets.top, opacity }]}
+      >
+        <Text variant="strong" allowFontScaling={false}>
+          {title}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+export function TabScreen({ children, ...title }: TitleProps & { children: ReactNode }): ReactNode {
+  return (
+    <TabFrame {...title}>
+      {(scrollProps, largeTitle) => (
+        <ScrollView {...scrollProps}>
+          {largeTitle}
+          <View style={layout.stack}>{children}</View>
+        </ScrollView>
+      )}
+    </TabFrame>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  title: { minHeight: TITLE_HEIGHT },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: TOUCH_TARGET,
+    backgroundColor: theme.page,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.border,
+  },
+}));

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+import type { Usual } from '@/domain/schema';
+import type { Day } from '@/domain/time';
+
+/** Opens the form, for a day of the calendar or for now, empty or filled in from a usual. */
+export function openAdd({ day, usual }: { day?: Day; usual?: Usual } = {}): void {
+  const params = { ...(day && { day }), ...(usual && { usual: JSON.stringify(usual) }) };
+  router.navigate({ pathname: '/add', params });
+}
+
+export const openDrink = (id: string): void => router.navigate(`/drink/${encodeURIComponent(id)}`);
+export const openEdit = (id: string): void => router.navigate(`/edit/${encodeURIComponent(id)}`);
+
+/** A screen that was opened by a link has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

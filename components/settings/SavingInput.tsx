@@ -1,0 +1,39 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { useFormat } from '@/components/format/useFormat';
+import type { FieldFault } from '@/domain/readDraft';
+import { readSetting, type SettingField, settingText } from '@/domain/settingFields';
+import { attempt } from '@/store/notices';
+import { saveSettings } from '@/store/settings';
+
+import { SettingInput, useTypedSettings } from './SettingInput';
+
+/** A setting that is saved when its field loses focus. Text that cannot be saved stays, with the reason. */
+export function SavingInput({ field }: { field: SettingField }): ReactNode {
+  const format = useFormat();
+  const stored = useTypedSettings()[field];
+  const [typed, setTyped] = useState<string>();
+  const [fault, setFault] = useState<FieldFault>();
+
+  async function save(): Promise<void> {
+    if (typed === undefined) return;
+    const { patch, fault: found } = readSetting(field, typed, format.region);
+    setFault(found);
+    if (patch && (await attempt('save', () => saveSettings(patch)))) {
+      setTyped((current) => (current === typed ? undefined : current));
+    }
+  }
+  // Turning to another tab can hide the field before it hears that it lost focus.
+  const saveOnLeaving = useEffectEvent(save);
+  useEffect(() => () => void saveOnLeaving(), []);
+
+  return (
+    <SettingInput
+      field={field}
+      value={typed ?? settingText(stored, format.region)}
+      error={format.fault(fault)}
+      onChangeText={setTyped}
+      onBlur={() => void save()}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+const LABEL_WIDTH = 64;
+
+/** The labels under a chart, each centred on its x. One that would run past an edge is left out. */
+export function AxisLabels({
+  labels,
+  width,
+}: {
+  labels: { x: number; text: string }[];
+  width: number;
+}): ReactNode {
+  const fits = ({ x, text }: { x: number; text: string }): boolean => {
+    const half = text.length * 3;
+    return x - half > -12 && x + half < width + 12;
+  };
+  return (
+    <View style={styles.axis}>
+      {labels.filter(fits).map(({ x, text }) => (
+        <Text
+          key={x}
+          variant="tiny"
+          color="secondary"
+          allowFontScaling={false}
+          style={[styles.label, { left: x - LABEL_WIDTH / 2 }]}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { height: 16, pointerEvents: 'none' },
+  label: { position: 'absolute', top: 2, width: LABEL_WIDTH, textAlign: 'center', userSelect: 'none' },
+});

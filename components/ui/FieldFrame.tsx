@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+
+import { layout } from './layout';
+import { Caption, Text } from './Text';
+import { themedStyles } from './theme';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  testID?: string;
+  frameStyle?: StyleProp<ViewStyle>;
+}
+
+/** A field's label above, its box, and its message below. */
+export function FieldFrame({
+  label,
+  error,
+  frameStyle,
+  isFocused,
+  children,
+}: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[layout.tightStack, frameStyle]}>
+      <Caption aria-hidden>{label}</Caption>
+      <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.wrong]}>
+        {children}
+      </View>
+      {error !== undefined && (
+        <Text testID="field-error" role="alert" variant="small" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 46,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.page,
+    paddingRight: SPACE.sm,
+  },
+  focused: { borderColor: theme.accent, boxShadow: `0 0 0 1px ${theme.accent}` },
+  wrong: { borderColor: theme.danger },
+}));

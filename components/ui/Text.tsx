@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { type ColorName, TYPE } from '@/constants/theme';
+
+import { useTheme } from './theme';
+
+const variants = StyleSheet.create(TYPE);
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[variants[variant], { color: theme[color] }, style]}
+    />
+  );
+}
+
+/** The small capitals over a field or a figure. */
+export function Caption(props: Props): ReactNode {
+  return <Text variant="label" color="secondary" {...props} />;
+}
+
+export function Hint(props: Props): ReactNode {
+  return <Text variant="small" color="secondary" {...props} />;
+}

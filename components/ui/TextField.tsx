@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { SPACE, TOUCH_TARGET, TYPE } from '@/constants/theme';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Hint } from './Text';
+import { themedStyles, useTheme } from './theme';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  unit?: string;
+}
+
+export function TextField({
+  label,
+  error,
+  frameStyle,
+  unit,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} error={error} frameStyle={frameStyle} isFocused={isFocused}>
+      <TextInput
+        aria-label={unit ? `${label}, ${unit}` : label}
+        placeholderTextColor={theme.secondary}
+        maxFontSizeMultiplier={2}
+        autoComplete="off"
+        returnKeyType={input.multiline ? 'default' : 'done'}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.lines]}
+      />
+      {unit !== undefined && <Hint aria-hidden>{unit}</Hint>}
+    </FieldFrame>
+  );
+}
+
+export const WHOLE_NUMBER_INPUT = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+export const DECIMAL_INPUT = { inputMode: 'decimal', selectTextOnFocus: true } as const;
+export const CURRENCY_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  selectTextOnFocus: true,
+} as const;
+
+const useStyles = themedStyles((theme) => ({
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACE.gap,
+    color: theme.text,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 72, paddingVertical: SPACE.gap },
+}));

@@ -1,0 +1,83 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { problemText } from '@/components/format/faults';
+import { useFormat } from '@/components/format/useFormat';
+import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { clearNotice, useNotice } from '@/store/notices';
+
+import { layout } from './layout';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = 6000;
+
+/** On iOS a modal screen would cover anything drawn at the root. */
+function AboveModals({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+/** The line at the top of the screen. News goes by itself; a problem stays until it is dismissed. */
+export function Toast(): ReactNode {
+  const { t } = useFormat();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { notice } = useNotice();
+  const text = notice && (notice.problem ? problemText(t, notice.problem) : notice.message);
+
+  useEffect(() => {
+    if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
+    const timer = notice && !notice.problem ? setTimeout(clearNotice, SHOWN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [notice, text]);
+
+  if (!notice) return null;
+  const undo = notice.problem ? undefined : notice.undo;
+  return (
+    <AboveModals>
+      <View style={[styles.place, layout.passThrough, { top: insets.top + SPACE.xs }]}>
+        <View style={[layout.readable, layout.passThrough]}>
+          <View
+            role={notice.problem ? 'alert' : 'status'}
+            testID={notice.problem ? 'problem' : 'toast'}
+            style={[styles.toast, notice.problem && styles.problem]}
+          >
+            <Text color="page" style={styles.text}>
+              {text}
+            </Text>
+            <Touchable
+              testID={undo ? 'undo' : 'dismiss-notice'}
+              onPress={() => {
+                clearNotice();
+                undo?.();
+              }}
+              style={[layout.center, styles.action]}
+            >
+              <Text variant="strong" color="page">
+                {t(undo ? 'common.undo' : 'common.dismiss')}
+              </Text>
+            </Touchable>
+          </View>
+        </View>
+      </View>
+    </AboveModals>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  place: { position: 'absolute', left: 0, right: 0 },
+  toast: {
+    flexDirection: 'row',
+    minHeight: TOUCH_TARGET,
+    borderRadius: RADIUS.md,
+    backgroundColor: theme.text,
+    boxShadow: SHADOW.raised,
+  },
+  problem: { backgroundColor: theme.danger },
+  text: { flex: 1, alignSelf: 'center', fontSize: 15, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
+  action: { paddingHorizontal: SPACE.md },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { create } from 'zustand';
+
+import { SPACE } from '@/constants/theme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { layout } from './layout';
+import type { Question } from './question';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+
+const useOpenQuestion = create<{ open?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
+
+export const ask = (question: Question): Promise<boolean> =>
+  new Promise((resolve) => {
+    useOpenQuestion.getState().open?.answer(false);
+    function answer(yes: boolean): void {
+      useOpenQuestion.setState({ open: undefined });
+      resolve(yes);
+    }
+    useOpenQuestion.setState({ open: { ...question, answer } });
+  });
+
+/** `Alert` does nothing in a browser, so the app draws the question. */
+export function QuestionHost(): ReactNode {
+  const styles = useStyles();
+  const { open } = useOpenQuestion();
+  if (!open) return null;
+  return (
+    <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>
+      <View style={[layout.center, styles.scrim]}>
+        <Card style={styles.dialog}>
+          <Text role="heading" variant="heading">
+            {open.title}
+          </Text>
+          <Text color="secondary">{open.body}</Text>
+          <View style={layout.row}>
+            <Button
+              testID="cancel"
+              kind="soft"
+              label={open.no}
+              onPress={() => open.answer(false)}
+              style={layout.fill}
+            />
+            <Button
+              testID="confirm"
+              kind="danger"
+              label={open.yes}
+              onPress={() => open.answer(true)}
+              style={layout.fill}
+            />
+          </View>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { flex: 1, padding: SPACE.md, backgroundColor: theme.scrim },
+  dialog: { width: '100%', maxWidth: 360, padding: SPACE.md },
+}));

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { READABLE_WIDTH, SPACE } from '@/constants/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  centerText: { textAlign: 'center' },
+  rightText: { textAlign: 'right' },
+  stack: { gap: SPACE.gap },
+  tightStack: { gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
+  /** Fields side by side, each as tall as its own message needs. */
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gap },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  untouchable: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+});

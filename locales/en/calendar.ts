@@ -1,0 +1,11 @@
+export const calendar = {
+  previous: 'Previous month',
+  next: 'Next month',
+  goToToday: 'Go to today',
+  day: '{{day}}: {{cups}}, {{mg}} mg, {{level}}',
+  emptyDay: '{{day}}: no cups',
+  empty: 'No cups on this day',
+  emptyHint: 'Drinks added here get the current clock time.',
+  future: 'This day is still to come',
+  futureHint: 'Choose today or an earlier day to add a drink.',
+} as const;

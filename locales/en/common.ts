@@ -1,0 +1,69 @@
+export const common = {
+  appName: 'Coffee Intake Tracker',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  retry: 'Try again',
+  undo: 'Undo',
+  notFound: 'There is no such page',
+  goHome: 'Go to Today',
+} as const;
+
+export const tabs = {
+  today: 'Today',
+  collection: 'Collection',
+  calendar: 'Calendar',
+  stats: 'Stats',
+  settings: 'Settings',
+  add: 'Add a drink',
+  addOn: 'Add a drink on {{day}}',
+} as const;
+
+export const unit = {
+  mg: 'mg',
+  ml: 'ml',
+  kg: 'kg',
+  hours: 'h',
+  amountMg: '{{mg}} mg',
+  amountMl: '{{ml}} ml',
+  ofLimit: '{{mg}} / {{limit}} mg',
+  cups_one: '{{count}} cup',
+  cups_other: '{{count}} cups',
+  morning: '{{time}} AM',
+  afternoon: '{{time}} PM',
+  withOffset: '{{time}} (UTC{{offset}})',
+} as const;
+
+export const fault = {
+  save: 'Couldn’t save. {{reason}}',
+  delete: 'Couldn’t delete. {{reason}}',
+  read: 'Couldn’t read your log. {{reason}}',
+  share: 'Couldn’t make the file. {{reason}}',
+  drinkGone: 'This drink has been deleted.',
+  newerFormat: 'It was saved by a newer version of the app. Update the app to open it.',
+  historyUnreadable: 'The log is not open.',
+  busyElsewhere: 'Another tab keeps changing the log. Close it and try again.',
+  storageFull: 'The device is out of space. Free some and try again.',
+  unknown: 'The device gave no reason. Try again.',
+  openTitle: 'Your log didn’t open',
+  openBody: 'Nothing has been changed or deleted.',
+  crashTitle: 'Something went wrong',
+  crashBody: 'Your saved drinks are safe.',
+  damaged:
+    'Part of your stored data was damaged, so some drinks or settings may be missing. It has been set aside, and the rest is open.',
+  saveDamaged: 'Save the damaged data',
+} as const;
+
+export const fieldFault = {
+  whole: 'Enter a whole number from {{min}} to {{max}}.',
+  decimal: 'Enter a number from {{min}} to {{max}}, with at most {{decimals}} decimals.',
+  ambiguous: '“{{text}}” could mean thousands or decimals. Write it without the three digits after a mark.',
+  tooLong: 'Use at most {{max}} characters.',
+  currency: 'Enter a three-letter currency code, such as EUR or USD.',
+  date: 'Enter a full date, from 1970 on.',
+  time: 'Enter the hour and the minute.',
+  future: 'The time can be at most {{minutes}} minutes from now.',
+} as const;

@@ -1,0 +1,23 @@
+export const onboarding = {
+  tagline: 'See the caffeine in your body, cup by cup. Your log stays yours: no account, no tracking.',
+  later: 'You can change all of this in Settings.',
+  done: 'Start logging',
+} as const;
+
+export const settings = {
+  dailyLimitMg: 'Daily limit',
+  halfLifeHours: 'Half-life',
+  weightKg: 'Weight (optional)',
+  currency: 'Currency',
+  bedtime: 'Bedtime',
+  bedtimeTargetMg: 'Bedtime target',
+  caffeineHint:
+    '400 mg a day is the guide for healthy adults from the US FDA, EFSA and Health Canada. Half-life is how long your body takes to clear half.',
+  bedtimeHint: 'The target is your own goal for the caffeine left in your body at bedtime.',
+  weightHint: 'Weight only shows mg per kg, and never leaves this device.',
+  appearance: 'Appearance',
+  scheme: { system: 'System', light: 'Light', dark: 'Dark' },
+  accent: { green: 'Green', blue: 'Blue', orange: 'Orange', purple: 'Purple', red: 'Red', teal: 'Teal' },
+  accentLabel: 'Accent colour',
+  version: 'Version {{version}}',
+} as const;
