@@ -38,7 +38,7 @@ const importDirection = Object.entries(mayNotImport).map(([folder, forbidden]) =
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-ios', 'ios', '.expo', 'bench/out', 'test-results'] },
+  { ignores: ['dist', 'dist-ios', 'ios', '**/.expo', 'bench/bare/dist', 'test-results'] },
   expo,
   ...importDirection,
   {
@@ -71,5 +71,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
 ]);

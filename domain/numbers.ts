@@ -17,7 +17,8 @@ const ARABIC_DECIMAL = '\u066b';
 
 export const latinDigits = (text: string): string =>
   text
-    .normalize('NFKC')
+    // Full-width forms and the fixed spaces only: normalising the rest would make 22 of 2².
+    .replace(/[\uff00-\uff5e\s]/g, (char) => char.normalize('NFKC'))
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/[\u0660-\u17e9]/g, (char) => {
       const code = char.charCodeAt(0);
