@@ -1,7 +1,13 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Far from UTC and from the zones that tests give the device, so that no rule can lean on the engine's own.
+process.env.TZ = 'Pacific/Marquesas';
 
 // These ship only ES modules for React Native, so Babel has to see them.
 const ES_MODULES = 'uuid|standard-navigation|country-to-currency';
+
+const SCRIPTS = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = transform[SCRIPTS];
 
 module.exports = {
   preset: 'jest-expo',
@@ -12,6 +18,8 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
   ),
+  // Jest cannot run import() as it is.
+  transform: { [SCRIPTS]: [babelJest, { ...babelOptions, plugins: ['dynamic-import-node'] }] },
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
 };

@@ -9,5 +9,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions, locale: 'en-IE', timezoneId: 'UTC' },
+  use: { ...PHONE, launchOptions, locale: 'en-IE', timezoneId: 'UTC', actionTimeout: 15_000 },
 });

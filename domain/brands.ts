@@ -9,6 +9,12 @@ const BRAND_NAMESPACE = '6f0c1d52-8a47-4b0e-9c35-2d7e41b9a6c8';
 /** The id follows from the name, so two devices that meet the same brand agree on it unasked. */
 export const brandIdOf = (name: string): string => v5(foldName(name), BRAND_NAMESPACE);
 
+/** The brand spelled just so. Finding it is quicker than working out its id, which one tap would wait for. */
+export function brandNamed({ brands }: Log, name: string): Brand | undefined {
+  for (const brand of brands.values()) if (brand.name === name) return brand;
+  return undefined;
+}
+
 export const brandNameOf = (brands: Log['brands'], drink: Drink): string | undefined =>
   drink.brandId === undefined ? undefined : brands.get(drink.brandId)?.name;
 

@@ -1,17 +1,19 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { type Day, dayAtWallTime, dayStart, type Month, monthOf } from './time';
+import { type Day, dayAtWallTime, type Month, monthOf } from './time';
 
 /** 0 is Sunday. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-// Dates are counted in UTC, where each day has 24 hours whatever the device's zone does.
-const toDate = (day: Day): Date => new UTCDateMini(dayStart(day));
-const toDay = (date: Date): Day => dayAtWallTime(date.getTime());
+// A day goes to date-fns as its local noon, which no clock change moves to another date, and comes back by
+// the same local fields. So it does not matter which zone the engine believes it is in.
+const toDate = (day: Day): Date =>
+  new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+const toDay = (date: Date): Day =>
+  dayAtWallTime(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 export const lastDayOf = (month: Month): Day => toDay(lastDayOfMonth(toDate(firstDayOf(month))));

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { monthsBetween } from './calendar';
-import type { Bottle, Brand, Drink, Settings, Summary } from './schema';
+import { type Bottle, type Brand, DEFAULT_SETTINGS, type Drink, type Settings, type Summary } from './schema';
 import { type Day, dayOf, dayStart, type Month, wallTime } from './time';
 
 /** The user's records, as far as they have been read from disk. A change makes a new one. */
@@ -15,13 +15,13 @@ export interface Log {
   readonly summary: Summary;
 }
 
-export const emptyLog = (settings: Settings): Log => ({
+export const EMPTY_LOG: Log = {
   months: {},
   brands: new Map(),
   bottles: new Map(),
-  settings,
+  settings: DEFAULT_SETTINGS,
   summary: { revision: 0, onboarded: false, nextReceiptSerial: 1, fillingIndex: 1, fillingCount: 0 },
-});
+};
 
 export const byTime = (a: Drink, b: Drink): number =>
   a.consumedAt - b.consumedAt || a.receiptSerial - b.receiptSerial;

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { BOTTLE_CAPACITY, TOMBSTONE_DAYS } from '@/constants/limits';
 
 import { bottleIdOf, sealedBottle } from './bottles';
-import { brandIdOf } from './brands';
+import { brandIdOf, brandNamed } from './brands';
 import type { Change } from './change';
 import { Fault } from './fault';
 import { allRecords, drinkById, type Log } from './log';
@@ -20,7 +20,7 @@ function brandFinder(log: Log, now: number) {
   const ids = new Map<string, string>();
   function withBrandId<Input extends DrinkInput>({ brandName, ...fields }: Input) {
     if (!brandName) return { ...fields, brandId: undefined };
-    const id = ids.get(brandName) ?? brandIdOf(brandName);
+    const id = ids.get(brandName) ?? brandNamed(log, brandName)?.id ?? brandIdOf(brandName);
     ids.set(brandName, id);
     if (!log.brands.has(id) && !made.has(id)) {
       made.set(id, { id, name: tidyName(brandName), firstSeenAt: fields.consumedAt, createdAt: now });

@@ -108,13 +108,14 @@ export type DrinkInput = Usual &
   Pick<Drink, 'consumedAt' | 'utcOffset' | 'placeName' | 'address' | 'lat' | 'lng' | 'note'> &
   Partial<Pick<Drink, 'photoPath' | 'stickerPath' | 'stickerState'>>;
 
-export const defaultSettings = (currencyCode: string): Settings => ({
+/** A log without stored settings takes the device's currency in place of this one. */
+export const DEFAULT_SETTINGS: Settings = {
   dailyLimitMg: 400,
   halfLifeHours: 5,
-  currency: currencyCode,
+  currency: 'USD',
   bedtimeMinute: 23 * 60,
   bedtimeTargetMg: 50,
   receiptStyle: 'classic',
   bottleStyle: 'milk',
   updatedAt: 0,
-});
+};

@@ -4,20 +4,40 @@ import type { Weekday } from '@/domain/calendar';
 import { readCurrency } from '@/domain/money';
 import type { Region } from '@/domain/region';
 
-/** In a browser, expo-localization knows neither the currency, the clock nor the first weekday. */
+function lazily<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+/**
+ * In a browser, expo-localization knows neither the currency, the clock nor the first weekday. Intl takes
+ * long to start, so each answer waits until it is asked for, which is after the first frame.
+ */
 export function deviceRegion(): Region {
-  const locale = new Intl.Locale(navigator.language.replace(/@.*/, ''));
-  const tag = locale.baseName;
-  const parts = new Intl.NumberFormat(tag).formatToParts(10000.5);
-  const mark = (type: string): string | undefined => parts.find((part) => part.type === type)?.value;
+  const tag = navigator.language.replace(/@.*|-u-.*/, '');
+  const locale = lazily(() => new Intl.Locale(tag));
+  const parts = lazily(() => new Intl.NumberFormat(tag).formatToParts(10000.5));
+  const uses12Hours = lazily(
+    () => new Intl.DateTimeFormat(tag, { hour: 'numeric' }).resolvedOptions().hour12,
+  );
   const currencies: Partial<Record<string, string>> = countryToCurrency;
   return {
     tag,
-    decimal: mark('decimal') ?? '.',
-    group: mark('group') ?? ',',
-    currency: readCurrency(currencies[locale.maximize().region ?? ''] ?? '') ?? 'USD',
-    uses24Hours: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
-    // Intl counts from 1 for Monday to 7 for Sunday. Firefox does not say.
-    weekStartsOn: ((locale.getWeekInfo?.().firstDay ?? 1) % 7) as Weekday,
+    get currency() {
+      return readCurrency(currencies[locale().maximize().region ?? ''] ?? '') ?? 'USD';
+    },
+    get weekStartsOn() {
+      // Intl counts from 1 for Monday to 7 for Sunday. Firefox does not say.
+      return ((locale().getWeekInfo?.().firstDay ?? 1) % 7) as Weekday;
+    },
+    get decimal() {
+      return parts().find((part) => part.type === 'decimal')?.value ?? '.';
+    },
+    get group() {
+      return parts().find((part) => part.type === 'group')?.value ?? ',';
+    },
+    get uses24Hours() {
+      return !uses12Hours();
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { createStore, getMany, keys } from 'idb-keyval';
 
 import type { Disk } from './types';
 
@@ -14,22 +14,27 @@ export const disk: Disk = {
   keys: () => keys<string>(store),
   write: (entries, guard) =>
     store('readwrite', async (objects) => {
-      const finished = promisifyRequest(objects.transaction);
-      const isCurrent = promisifyRequest<string | undefined>(objects.get(guard.key)).then((value) => {
-        if ((value || undefined) !== guard.value) return false;
-        try {
-          for (const [key, text] of entries) objects.put(text, key);
-        } catch (error) {
-          // The puts before the one that threw would otherwise be committed.
-          objects.transaction.abort();
-          throw error;
-        }
-        objects.transaction.commit();
-        return true;
+      const { transaction } = objects;
+      // The puts go out with the guard's read, to save a round trip, and are rolled back if it has changed.
+      let isCurrent = true;
+      const check = objects.get(guard.key);
+      check.onsuccess = () => {
+        isCurrent = (check.result || undefined) === guard.value;
+        if (isCurrent) transaction.commit();
+        else transaction.abort();
+      };
+      try {
+        for (const [key, text] of entries) objects.put(text, key);
+      } catch (error) {
+        transaction.abort();
+        throw error;
+      }
+      await new Promise<void>((resolve, reject) => {
+        transaction.oncomplete = () => resolve();
+        transaction.onabort = () => (isCurrent ? reject(transaction.error) : resolve());
       });
-      const [written] = await Promise.all([isCurrent, finished]);
-      if (written) otherTabs.postMessage(null);
-      return written;
+      if (isCurrent) setTimeout(() => otherTabs.postMessage(null));
+      return isCurrent;
     }),
   watch(onWrite) {
     otherTabs.addEventListener('message', onWrite);

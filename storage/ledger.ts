@@ -1,12 +1,10 @@
 import { type Change, monthsTouched, planRebuild } from '@/domain/change';
 import { Fault } from '@/domain/fault';
 import type { Log } from '@/domain/log';
-import type { Settings } from '@/domain/schema';
 import type { Month } from '@/domain/time';
 
 import { monthKey } from './keys';
-import { LogFile } from './logFile';
-import type { Disk } from './types';
+import { LogFile, type LogSource } from './logFile';
 
 export interface LedgerState {
   log: Log;
@@ -15,16 +13,14 @@ export interface LedgerState {
   damagedKeys: readonly string[];
 }
 
-export interface LedgerOptions {
-  disk: Disk;
-  defaults: () => Settings;
-  now: () => number;
+export interface LedgerOptions extends LogSource {
   onState: (state: LedgerState) => void;
 }
 
 /** Works out a change from the log as it is when its turn comes. It may be run more than once. */
 export type Plan = (log: Log, now: number) => Change | undefined;
 
+const MONTHS_PER_READ = 6;
 const BOTTLES_PER_READ = 100;
 const MOST_ATTEMPTS = 20;
 
@@ -54,11 +50,10 @@ export class Ledger {
   }
 
   private async load(months: Month[]): Promise<void> {
-    const { disk, defaults, now } = this.options;
-    const file = await LogFile.open(disk, defaults(), now, months);
+    const file = await LogFile.open(this.options, months);
     if (this.hasHistory || file.needsRebuild) await readAll(file);
     if (file.needsRebuild) {
-      const rebuild = planRebuild(file.log, now());
+      const rebuild = planRebuild(file.log, this.options.now());
       if (!(await file.write({ ...rebuild, summary: { ...rebuild?.summary, onboarded: true } }))) {
         return this.load(months);
       }
@@ -143,5 +138,7 @@ export class Ledger {
 
 async function readAll(file: LogFile): Promise<void> {
   const { months, bottles } = await file.unreadKeys();
-  await file.read([...months, ...bottles]);
+  // In parts, so that the screen is never held for long.
+  while (months.length > 0) await file.read(months.splice(0, MONTHS_PER_READ));
+  await file.read(bottles);
 }

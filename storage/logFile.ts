@@ -1,6 +1,6 @@
 import { applyChange, type Change } from '@/domain/change';
-import { emptyLog, type Log } from '@/domain/log';
-import type { Settings } from '@/domain/schema';
+import { EMPTY_LOG, type Log } from '@/domain/log';
+import { DEFAULT_SETTINGS } from '@/domain/schema';
 import type { Month } from '@/domain/time';
 
 import { type Damage, decodeInto, encodeChange } from './codec';
@@ -18,9 +18,15 @@ import {
 import { FORMAT, migrate } from './migrations';
 import type { Disk } from './types';
 
+export interface LogSource {
+  disk: Disk;
+  now: () => number;
+  deviceCurrency: () => string;
+}
+
 /** The log as it stands on disk: read in parts, written one change at a time. `Ledger` queues the calls. */
 export class LogFile {
-  log: Log;
+  log: Log = EMPTY_LOG;
   /** The keys that hold damaged bytes, or will with the next write. */
   damagedKeys: readonly string[] = [];
   /** Set when the summary was lost, until it has been rebuilt from the drinks. */
@@ -33,25 +39,26 @@ export class LogFile {
 
   private constructor(
     private readonly disk: Disk,
-    defaults: Settings,
     private readonly now: () => number,
-  ) {
-    this.log = emptyLog(defaults);
-  }
+  ) {}
 
   /** Reads what Today needs, with the months given. A failed read throws: it is never an empty log. */
-  static async open(disk: Disk, defaults: Settings, now: () => number, months: Month[]): Promise<LogFile> {
+  static async open(source: LogSource, months: Month[]): Promise<LogFile> {
+    const { disk, now, deviceCurrency } = source;
     const keys = [SUMMARY_KEY, SETTINGS_KEY, ...BRAND_KEYS, ...months.map(monthKey)];
     const [format, ...texts] = await disk.read([FORMAT_KEY, ...keys]);
     const isVersion = format !== undefined && /^[1-9]\d*$/.test(format);
     if (isVersion && Number(format) !== FORMAT) {
       await migrate(disk, Number(format));
-      return LogFile.open(disk, defaults, now, months);
+      return LogFile.open(source, months);
     }
 
-    const file = new LogFile(disk, defaults, now);
+    const file = new LogFile(disk, now);
     file.summaryText = texts[0];
     file.take(keys, texts);
+    if (file.log.settings === DEFAULT_SETTINGS) {
+      file.log = { ...file.log, settings: { ...DEFAULT_SETTINGS, currency: deviceCurrency() } };
+    }
     if (format !== undefined && !isVersion) file.setAside({ key: FORMAT_KEY, bytes: format, salvage: '' });
     // Every write counts a revision, so none with other keys about means that the summary was lost.
     file.needsRebuild = file.log.summary.revision === 0 && (await disk.keys()).length > 0;

@@ -8,7 +8,7 @@ import { watchForeground } from '@/services/foreground';
 import { deviceRegion } from '@/services/region';
 import { deviceZone, watchZone } from '@/services/zone';
 
-interface Clock {
+export interface Clock {
   now: number;
   today: Day;
   zone: Zone;
@@ -43,7 +43,7 @@ export function startClock(): () => void {
   const stopZone = watchZone(tickAndWait);
   const stopForeground = watchForeground(() => {
     const region = deviceRegion();
-    if (!shallow(region, useRegion.getState())) useRegion.setState(region);
+    if (!shallow(region, useRegion.getState())) useRegion.setState(region, true);
     tickAndWait();
   });
   tickAndWait();

@@ -1,17 +1,14 @@
 import { create } from 'zustand';
 
 import type { Change } from '@/domain/change';
-import { emptyLog, type Log } from '@/domain/log';
-import { defaultSettings, type Settings } from '@/domain/schema';
+import { EMPTY_LOG, type Log } from '@/domain/log';
 import { disk } from '@/storage/disk';
 import { Ledger, type LedgerState, type Plan } from '@/storage/ledger';
 
 import { tick, useRegion } from './clock';
 
-const defaults = (): Settings => defaultSettings(useRegion.getState().currency);
-
 export const useLog = create<LedgerState>(() => ({
-  log: emptyLog(defaults()),
+  log: EMPTY_LOG,
   hasHistory: false,
   damagedKeys: [],
 }));
@@ -20,7 +17,7 @@ export const currentLog = (): Log => useLog.getState().log;
 
 export const ledger = new Ledger({
   disk,
-  defaults,
+  deviceCurrency: () => useRegion.getState().currency,
   now: () => Date.now(),
   onState(state) {
     // The clock moves with each write, so a drink just saved is in "remaining" in the same frame.

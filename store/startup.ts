@@ -40,9 +40,13 @@ export function openLog(): Promise<void> {
   return opening;
 }
 
+/** Between months, so that reading a long history leaves most of the time to the user. */
+const BREATH_MS = 40;
+const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, BREATH_MS)).then(whenIdle);
+
 async function readAndTidyHistory(): Promise<void> {
   await whenIdle();
-  if (!(await attempt('read', () => ledger.readHistorySlowly(whenIdle)))) return;
+  if (!(await attempt('read', () => ledger.readHistorySlowly(breathe)))) return;
   await attempt('save', async () => {
     await commit(planRebuild, WHOLE_HISTORY);
     await commit(planPurge, WHOLE_HISTORY);

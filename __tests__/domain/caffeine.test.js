@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { advise, forecastBedtime } from '@/domain/bedtime';
 import { limitLevel, remainingAt, totalMg } from '@/domain/caffeine';
@@ -67,11 +67,16 @@ test('the advice is exact: what it allows fits, 1 mg more does not, and the time
       const advice = advise(drinks, chosen, { todayMg, forecast, now: NOW });
       const isDown = (all, at) => remainingAt(all, at, chosen.halfLifeHours) <= chosen.bedtimeTargetMg + 1e-9;
       const fits = (mg) =>
-        todayMg + mg <= chosen.dailyLimitMg && isDown([...drinks, { caffeineMg: mg, consumedAt: NOW }], forecast.at);
+        todayMg + mg <= chosen.dailyLimitMg &&
+        isDown([...drinks, { caffeineMg: mg, consumedAt: NOW }], forecast.at);
 
       if (advice.kind === 'overTarget') {
-        expect([isDown(drinks, advice.belowAt - 60_000), isDown(drinks, advice.belowAt)]).toEqual([false, true]);
-      } else if (advice.kind === 'room') expect([fits(advice.mg), fits(advice.mg + 1)]).toEqual([true, false]);
+        expect([isDown(drinks, advice.belowAt - 60_000), isDown(drinks, advice.belowAt)]).toEqual([
+          false,
+          true,
+        ]);
+      } else if (advice.kind === 'room')
+        expect([fits(advice.mg), fits(advice.mg + 1)]).toEqual([true, false]);
       else expect(fits(1)).toBe(false);
     }),
     { seed: 2, numRuns: 300 },

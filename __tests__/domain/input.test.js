@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RANGES } from '@/constants/limits';
 import { brandIdOf, suggestBrands } from '@/domain/brands';
@@ -30,14 +30,25 @@ test.each([
   ['1.200', SPACE, 'ambiguous'],
   ['0.505', POINT, 'range'],
   ['9999.99', POINT, 999999],
-  ...['10000', '-1', '1e3', '0x10', '4.5.0', '12,34,5', '4 50', '.', 'free', '½', '2²'].map((text) => [text, POINT, 'range']),
+  ...['10000', '-1', '1e3', '0x10', '4.5.0', '12,34,5', '4 50', '.', 'free', '½', '2²'].map((text) => [
+    text,
+    POINT,
+    'range',
+  ]),
 ])('the price %j with %j reads as %s', (text, separators, expected) => {
   expect(outcome(readPrice(text, 'EUR', separators))).toBe(expected);
 });
 
 test('a whole number takes grouping and empty decimals, and no others', () => {
   const read = (text) => outcome(readNumber(text, RANGES.sizeMl, POINT));
-  expect(['1,000', '350.0', '1.000', '350.5', '0', ''].map(read)).toEqual([1000, 350, 'ambiguous', 'range', 'range', 'range']);
+  expect(['1,000', '350.0', '1.000', '350.5', '0', ''].map(read)).toEqual([
+    1000,
+    350,
+    'ambiguous',
+    'range',
+    'range',
+    'range',
+  ]);
 });
 
 test('each currency has its own minor unit', () => {
@@ -49,20 +60,39 @@ test('each currency has its own minor unit', () => {
 test('any price reads back as it was shown', () => {
   const marks = fc.constantFrom(POINT, COMMA, SPACE, { decimal: '٫', group: '٬' });
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 9999 }), fc.constantFrom('EUR', 'JPY', 'KWD'), marks, (minor, currency, separators) => {
-      expect(readPrice(priceText({ minor, currency }, separators), currency, separators).value).toBe(minor);
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 9999 }),
+      fc.constantFrom('EUR', 'JPY', 'KWD'),
+      marks,
+      (minor, currency, separators) => {
+        expect(readPrice(priceText({ minor, currency }, separators), currency, separators).value).toBe(minor);
+      },
+    ),
     { seed: 4, numRuns: 300 },
   );
 });
 
 test('spending is exact, and kept apart by currency', () => {
-  const drinks = [[10, 'USD'], [20, 'USD'], [480, 'JPY'], [undefined, 'GBP']].map(([priceMinor, currency]) => ({ priceMinor, currency }));
-  expect(spending(drinks)).toEqual([{ minor: 480, currency: 'JPY' }, { minor: 30, currency: 'USD' }]);
+  const drinks = [
+    [10, 'USD'],
+    [20, 'USD'],
+    [480, 'JPY'],
+    [undefined, 'GBP'],
+  ].map(([priceMinor, currency]) => ({ priceMinor, currency }));
+  expect(spending(drinks)).toEqual([
+    { minor: 480, currency: 'JPY' },
+    { minor: 30, currency: 'USD' },
+  ]);
 });
 
 test('brands are the same after trimming, normalising and case-folding, and their ids never change', () => {
-  for (const [a, b] of [[' Corner  Beans', 'corner beans'], ['Straße', 'STRASSE'], ['Café', 'CAFE\u0301'], ['ＣＯＣＯ', 'coco'], ['ΟΔΟΣ', 'οδοσ']]) {
+  for (const [a, b] of [
+    [' Corner  Beans', 'corner beans'],
+    ['Straße', 'STRASSE'],
+    ['Café', 'CAFE\u0301'],
+    ['ＣＯＣＯ', 'coco'],
+    ['ΟΔΟΣ', 'οδοσ'],
+  ]) {
     expect(brandIdOf(a)).toBe(brandIdOf(b));
   }
   expect(brandIdOf('Cafe')).not.toBe(brandIdOf('Café'));
@@ -70,6 +100,14 @@ test('brands are the same after trimming, normalising and case-folding, and thei
 });
 
 test('suggestions put brands that start with the text first, the latest visited ahead', () => {
-  const log = logWith(['Bean There', 'Beanery', 'Corner Beans', 'Leaf'].map((brandName, day) => cup(`2026-06-0${day + 1}T08:00Z`, { brandName })));
-  expect(suggestBrands(log, 'bea', 4).map((brand) => brand.name)).toEqual(['Beanery', 'Bean There', 'Corner Beans']);
+  const log = logWith(
+    ['Bean There', 'Beanery', 'Corner Beans', 'Leaf'].map((brandName, day) =>
+      cup(`2026-06-0${day + 1}T08:00Z`, { brandName }),
+    ),
+  );
+  expect(suggestBrands(log, 'bea', 4).map((brand) => brand.name)).toEqual([
+    'Beanery',
+    'Bean There',
+    'Corner Beans',
+  ]);
 });

@@ -15,7 +15,9 @@ function contrast(a, b) {
 
 const SURFACES = ['page', 'card', 'featureTop', 'featureBottom'];
 const PAIRS = [
-  ...['text', 'secondary', 'accent'].flatMap((ink) => [...SURFACES, 'accentTint'].map((paper) => [ink, paper])),
+  ...['text', 'secondary', 'accent'].flatMap((ink) =>
+    [...SURFACES, 'accentTint'].map((paper) => [ink, paper]),
+  ),
   ...[...SURFACES, 'dangerTint'].map((paper) => ['danger', paper]),
   ['accent', 'dangerTint'],
   ['onAccent', 'accent'],

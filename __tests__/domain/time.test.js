@@ -1,7 +1,16 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { monthsBetween, weeksOf } from '@/domain/calendar';
-import { clockText, dayOf, isDay, minuteOfDay, momentForAdd, momentIn, momentOn, readClock } from '@/domain/time';
+import {
+  clockText,
+  dayOf,
+  isDay,
+  minuteOfDay,
+  momentForAdd,
+  momentIn,
+  momentOn,
+  readClock,
+} from '@/domain/time';
 
 import { zoneNamed, ZONES } from '../support/zones';
 
@@ -16,7 +25,9 @@ test.each(ZONES)('days and clock times agree with the time zone data in %s', (ti
       const current = momentIn(zone, now);
       expect(reading(current)).toBe(clock.format(now));
       const day = dayOf(momentIn(zone, other));
-      expect(clock.format(momentForAdd(zone, now, day).consumedAt)).toBe(`${day} ${clock.format(now).slice(11)}`);
+      expect(clock.format(momentForAdd(zone, now, day).consumedAt)).toBe(
+        `${day} ${clock.format(now).slice(11)}`,
+      );
     }),
     { seed: 3, numRuns: 60 },
   );
@@ -32,10 +43,13 @@ test.each([
   ['America/Santiago', '2026-04-04', '23:30', '2026-04-04 23:30', -180],
   ['America/Havana', '2026-11-01', '00:30', '2026-11-01 00:30', -240],
   ['Europe/Berlin', '2026-10-25', '03:00', '2026-10-25 03:00', 60],
-])('a skipped time moves on by the gap and a repeated one is the earlier: %s %s %s', (name, day, time, shown, offset) => {
-  const moment = momentOn(zoneNamed(name), day, readClock(time));
-  expect([reading(moment), moment.utcOffset]).toEqual([shown, offset]);
-});
+])(
+  'a skipped time moves on by the gap and a repeated one is the earlier: %s %s %s',
+  (name, day, time, shown, offset) => {
+    const moment = momentOn(zoneNamed(name), day, readClock(time));
+    expect([reading(moment), moment.utcOffset]).toEqual([shown, offset]);
+  },
+);
 
 test('an add on today during the repeated hour is now, not an hour ago', () => {
   const now = Date.parse('2026-10-25T01:30:20Z');
@@ -43,7 +57,13 @@ test('an add on today during the repeated hour is now, not an hour ago', () => {
 });
 
 test('only real dates are days', () => {
-  expect(['2024-02-29', '2026-02-29', '2026-13-01', '2026-6-3', ''].map(isDay)).toEqual([true, false, false, false, false]);
+  expect(['2024-02-29', '2026-02-29', '2026-13-01', '2026-6-3', ''].map(isDay)).toEqual([
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
 });
 
 test('a month takes as many weeks as it needs', () => {

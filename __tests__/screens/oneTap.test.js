@@ -7,7 +7,12 @@ const PRESETS = ['Latte · 128 mg', 'Espresso · 64 mg', 'Milk tea · 130 mg'];
 const HABITS = () =>
   entriesWith(
     cups(9, '2026-10-01T08:00Z', { drinkType: 'americano', caffeineMg: 150 }),
-    cups(4, '2027-01-02T08:00Z', { drinkType: 'cold_brew', caffeineMg: 200, brandName: 'Harbour', priceMinor: 520 }),
+    cups(4, '2027-01-02T08:00Z', {
+      drinkType: 'cold_brew',
+      caffeineMg: 200,
+      brandName: 'Harbour',
+      priceMinor: 520,
+    }),
     cups(3, '2026-12-20T08:00Z', { drinkType: 'other', customName: 'Sencha', caffeineMg: 30 }),
     cups(2, '2027-01-04T08:00Z'),
   );
@@ -73,7 +78,12 @@ test('pins come first, leave no place when they fill all three, and the oldest g
 test('a long press opens the form filled in, at the strength of that drink', async () => {
   const app = await start({ entries: HABITS() });
   await app.fire(app.all('quick-drink')[0], 'longPress');
-  expect(['size', 'caffeine', 'brand', 'price'].map((name) => app.value(`field-${name}`))).toEqual(['350', '200', 'Harbour', '5.20']);
+  expect(['size', 'caffeine', 'brand', 'price'].map((name) => app.value(`field-${name}`))).toEqual([
+    '350',
+    '200',
+    'Harbour',
+    '5.20',
+  ]);
   await app.fill({ size: 700 });
   expect(app.value('field-caffeine')).toBe('400');
 });

@@ -57,7 +57,11 @@ test.each([
   ['th', 'TH', 'buddhist', 'เสาร์'],
   ['ja', 'JP', 'japanese', '土'],
 ])('case 14: another calendar (%s) moves no date', async (languageCode, regionCode, calendar, saturday) => {
-  const app = await start({ now: '2026-04-04T14:00Z', locale: { languageCode, regionCode }, calendar: { calendar } });
+  const app = await start({
+    now: '2026-04-04T14:00Z',
+    locale: { languageCode, regionCode },
+    calendar: { calendar },
+  });
   await app.add({ caffeine: 200, time: '09:00' });
   expect(app.text('remaining-now')).toBe('100 mg');
   expect([...app.device.log.data.keys()]).toContain('drinks/2026-04');

@@ -25,7 +25,11 @@ test('a failed one-tap log, undo, delete or setting is shown and changes nothing
     () => app.tap('undo'),
     () => app.tap(app.all('quick-drink')[0]),
     () => app.remove().then(() => app.tap('go-back')),
-    () => app.tap('tab-settings').then(() => app.set('setting-limit', '100')).then(() => app.tap('tab-today')),
+    () =>
+      app
+        .tap('tab-settings')
+        .then(() => app.set('setting-limit', '100'))
+        .then(() => app.tap('tab-today')),
   ];
   for (const attempt of attempts) {
     await attempt();
@@ -39,7 +43,10 @@ test('a failed read is never taken for a fresh install', async () => {
   const device = newDevice({ entries: TWO_MONTHS() });
   device.log.before = () => Promise.reject(new Error('locked'));
   const app = await launch({ device, now: NOW });
-  expect([app.has('onboarding-done'), app.text('problem')]).toEqual([false, expect.stringContaining('locked')]);
+  expect([app.has('onboarding-done'), app.text('problem')]).toEqual([
+    false,
+    expect.stringContaining('locked'),
+  ]);
   device.log.mend();
   await app.tap('retry');
   expect(app.text('today-total')).toBe('120 / 400 mg');
@@ -47,8 +54,10 @@ test('a failed read is never taken for a fresh install', async () => {
 
 test('an old month that cannot be read is reported, and logging goes on', async () => {
   const device = newDevice({ entries: TWO_MONTHS() });
-  device.log.before = (kind, keys) => keys.includes('drinks/2026-03') && Promise.reject(new Error('bad sector'));
+  device.log.before = (kind, keys) =>
+    keys.includes('drinks/2026-03') && Promise.reject(new Error('bad sector'));
   const app = await launch({ device, now: NOW });
+  await app.wait(1000);
   expect(app.text('problem')).toContain('bad sector');
   await app.tap(app.all('quick-drink')[0]);
   expect(app.stored()).toHaveLength(3);

@@ -92,7 +92,9 @@ test('a drink up to five minutes ahead counts in its day at once, and in the bod
 });
 
 test('case 6: an edit that leaves the time alone changes nothing else', async () => {
-  const entries = entriesWith(cup('2026-06-03T08:15:42.123Z', { caffeineMg: 97, brandName: 'Corner Beans', priceMinor: 450 }));
+  const entries = entriesWith(
+    cup('2026-06-03T08:15:42.123Z', { caffeineMg: 97, brandName: 'Corner Beans', priceMinor: 450 }),
+  );
   const app = await start({ now: '2026-06-10T14:22Z', entries, path: '/calendar' });
   const [before] = app.stored();
   await app.tap('day-2026-06-03');
@@ -158,7 +160,10 @@ test('a day still to come takes no drink', async () => {
 });
 
 test('months turn by arrow and by swipe, and a one-tap drink goes to the selected day', async () => {
-  const app = await start({ path: '/calendar', entries: entriesWith(cup('2026-11-05T08:00Z', { priceMinor: 450 })) });
+  const app = await start({
+    path: '/calendar',
+    entries: entriesWith(cup('2026-11-05T08:00Z', { priceMinor: 450 })),
+  });
   await app.tap('previous-month');
   await app.swipe('month-drag', 120);
   expect(app.text('month-title')).toBe('November 2026');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { bottleIndexOf } from '@/domain/bottles';
 import { brandNameOf } from '@/domain/brands';
@@ -69,16 +69,22 @@ test('any run of adds, edits, deletes and restarts agrees with a simple model', 
           model.spellings[BRAND_OF[chosen.brandName]] ??= chosen.brandName.normalize().trim();
         }
         const { fillingIndex, fillingCount, nextReceiptSerial } = ledger.state.log.summary;
-        expect([fillingIndex, fillingCount, nextReceiptSerial]).toEqual([model.bottle, inBottle(), model.serial + 1]);
+        expect([fillingIndex, fillingCount, nextReceiptSerial]).toEqual([
+          model.bottle,
+          inBottle(),
+          model.serial + 1,
+        ]);
       }
 
       const log = await (await opened(store)).readHistory();
       const found = [...drinksNewestFirst(log)].sort((a, b) => a.receiptSerial - b.receiptSerial);
-      expect(found.map((d) => [d.id, d.receiptSerial, bottleIndexOf(d.bottleId), brandNameOf(log.brands, d)])).toEqual(
-        model.drinks.map((d) => [d.id, d.serial, d.bottle, model.spellings[BRAND_OF[d.brandName]]]),
-      );
+      expect(
+        found.map((d) => [d.id, d.receiptSerial, bottleIndexOf(d.bottleId), brandNameOf(log.brands, d)]),
+      ).toEqual(model.drinks.map((d) => [d.id, d.serial, d.bottle, model.spellings[BRAND_OF[d.brandName]]]));
       for (const day of DAYS) {
-        expect(totalMg(drinksOnDays(log, day))).toBe(totalMg(model.drinks.filter((drink) => drink.day === day)));
+        expect(totalMg(drinksOnDays(log, day))).toBe(
+          totalMg(model.drinks.filter((drink) => drink.day === day)),
+        );
       }
       expect(log.bottles.size).toBe(model.bottle - 1);
       expect(planRebuild(log, 0)).toBeUndefined();
@@ -148,7 +154,10 @@ describe.each([
 
 test('one bad record costs none of the others in its month', async () => {
   const store = memoryStore(HISTORY());
-  store.data.set('drinks/2027-01', store.data.get('drinks/2027-01').replace('"caffeineMg":120', '"caffeineMg":"x"'));
+  store.data.set(
+    'drinks/2027-01',
+    store.data.get('drinks/2027-01').replace('"caffeineMg":120', '"caffeineMg":"x"'),
+  );
   const { state } = await opened(store);
   expect([state.log.months['2027-01'].length, state.damagedKeys.length]).toEqual([2, 1]);
 });
@@ -167,7 +176,9 @@ test('two tabs that save at once keep each other’s drinks, with no serial twic
   const store = memoryStore();
   const tabs = [await opened(store), await opened(store)];
   await Promise.all(cups(12, '2027-01-06T08:00Z').map((drink, index) => tabs[index % 2].add(drink)));
-  expect(storedDrinks(store).map((drink) => drink.receiptSerial)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+  expect(storedDrinks(store).map((drink) => drink.receiptSerial)).toEqual([
+    1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12,
+  ]);
 });
 
 test('an add reads nothing and writes only its own month', async () => {
@@ -197,7 +208,10 @@ test('a tombstone holds nothing of the drink, and goes after 30 days without fre
 });
 
 test('migrations run in order, and one that fails leaves the format before it whole', async () => {
-  const store = memoryStore([['format', '1'], ['text', 'a']]);
+  const store = memoryStore([
+    ['format', '1'],
+    ['text', 'a'],
+  ]);
   const append = (letter) => async (disk) => [['text', (await disk.read(['text']))[0] + letter]];
   const broken = () => Promise.reject(new Error('no'));
   await expect(migrate(diskOver(store), 1, [append('b'), broken])).rejects.toThrow('no');

@@ -106,9 +106,9 @@ export async function launch({ now, path = '/', device: given, ...options } = {}
     },
     /** Time passes with the app open. */
     async wait(ms) {
- await act(() => jest.advanceTimersByTimeAsync(ms));
- await settle();
- },
+      await act(() => jest.advanceTimersByTimeAsync(ms));
+      await settle();
+    },
     waitUntil: (time) => app.wait(Date.parse(time) - Date.now()),
     /** Time passes with the app in the background, where no timer runs. */
     returnAt: (time = Date.now()) =>

@@ -1,7 +1,6 @@
 import { applyChange } from '@/domain/change';
-import { emptyLog } from '@/domain/log';
+import { EMPTY_LOG } from '@/domain/log';
 import { planAdd } from '@/domain/plans';
-import { defaultSettings } from '@/domain/schema';
 import { storedEntries } from '@/e2e/support/history';
 import { Ledger } from '@/storage/ledger';
 
@@ -9,7 +8,7 @@ import { diskOver } from './memoryStore';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
-export const SETTINGS = defaultSettings('EUR');
+export const SETTINGS = { ...EMPTY_LOG.settings, currency: 'EUR' };
 export const POINT = { decimal: '.', group: ',' };
 export const COMMA = { decimal: ',', group: '.' };
 
@@ -38,7 +37,7 @@ const SAVED_AT = Date.parse('2026-01-01T00:00Z');
 export const entriesWith = (...drinks) => storedEntries(drinks.flat(), SAVED_AT);
 
 export function logWith(...drinks) {
-  const empty = emptyLog(SETTINGS);
+  const empty = { ...EMPTY_LOG, settings: SETTINGS };
   return applyChange(empty, planAdd(empty, drinks.flat(), SAVED_AT));
 }
 
@@ -46,7 +45,7 @@ export function logWith(...drinks) {
 export function ledgerOver(store, now = () => Date.parse('2027-01-06T14:22Z')) {
   const ledger = new Ledger({
     disk: diskOver(store),
-    defaults: () => SETTINGS,
+    deviceCurrency: () => 'EUR',
     now,
     onState: (state) => (ledger.state = state),
   });

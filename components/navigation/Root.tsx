@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { QuestionHost } from '@/components/ui/ask';
+import { loadIconFont } from '@/components/ui/Icon';
 import { followMotionSetting } from '@/components/ui/motion';
 import { useTheme } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
@@ -47,6 +48,8 @@ function App(): ReactNode {
   const startup = useStartup();
   useEffect(() => {
     void openLog();
+    // Without the font the app has no icons, and every control still has its label.
+    loadIconFont().catch(() => undefined);
     return followMotionSetting();
   }, []);
   useEffect(() => {

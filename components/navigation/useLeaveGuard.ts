@@ -1,10 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 
 import { ask } from '@/components/ui/ask';
 import type { Question } from '@/components/ui/question';
+
+import { guardBrowser } from './guardBrowser';
+import { goBack } from './routes';
 
 /** While `isGuarded`, asks before the screen is left, and in a browser before the page is. */
 export function useLeaveGuard(isGuarded: boolean, question: Question): void {
@@ -13,10 +15,5 @@ export function useLeaveGuard(isGuarded: boolean, question: Question): void {
     void ask(question).then((yes) => yes && navigation.dispatch(data.action));
   });
 
-  useEffect(() => {
-    if (!isGuarded || Platform.OS !== 'web') return undefined;
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [isGuarded]);
+  useEffect(() => (isGuarded ? guardBrowser(goBack) : undefined), [isGuarded]);
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Format } from '@/components/format/format';
@@ -11,9 +11,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { type Advice, advise, forecastBedtime } from '@/domain/bedtime';
 import { remainingAt, totalMg } from '@/domain/caffeine';
-import { dayOf, momentIn, type Zone } from '@/domain/time';
-import { useClock } from '@/store/clock';
-import { useDosesAround, useDrinksOnDays, useSettings } from '@/store/selectors';
+import type { Drink, Settings } from '@/domain/schema';
+import { dayOf, momentIn } from '@/domain/time';
+import { type Clock, useClock } from '@/store/clock';
+import { useDosesAround, useSettings } from '@/store/selectors';
 
 import { DecayChart } from './DecayChart';
 import { EstimateSheet } from './EstimateSheet';
@@ -21,12 +22,7 @@ import { EstimateSheet } from './EstimateSheet';
 /** Further ahead than this, a time of day alone would not say which day is meant. */
 const NAMES_THE_DAY_MS = 20 * 3_600_000;
 
-function adviceText(
-  format: Format,
-  advice: Advice,
-  target: number,
-  { zone, now }: { zone: Zone; now: number },
-): string {
+function adviceText(format: Format, advice: Advice, target: number, { zone, now }: Clock): string {
   const { t } = format;
   if (advice.kind === 'room') return t(`today.advice.${advice.boundBy}`, { mg: advice.mg });
   if (advice.kind !== 'overTarget') return t(`today.advice.${advice.kind}`);
@@ -35,6 +31,12 @@ function adviceText(
   return advice.belowAt - now < NAMES_THE_DAY_MS
     ? t('today.advice.overTarget', { target, time })
     : t('today.advice.overTargetLater', { target, time, day: format.day(dayOf(moment), 'weekday') });
+}
+
+interface BodyState {
+  doses: readonly Drink[];
+  settings: Settings;
+  clock: Clock;
 }
 
 function Disclaimer(): ReactNode {
@@ -58,28 +60,17 @@ function Disclaimer(): ReactNode {
   );
 }
 
-// One element for every render, so that a tick or a save passes it by.
-const DISCLAIMER = <Disclaimer />;
-
-/** The caffeine in the body now and at bedtime, the curve between them, and what still fits. */
-export function BodyCard(): ReactNode {
+const Figures = memo(function Figures({ doses, settings, clock }: BodyState) {
   const format = useFormat();
   const { t } = format;
-  const clock = useClock();
   const { now, today, zone } = clock;
-  const settings = useSettings();
-  const doses = useDosesAround(today);
-  const todayMg = totalMg(useDrinksOnDays(today));
+  const todayMg = totalMg(doses.filter((dose) => dayOf(dose) === today));
   const nowMg = remainingAt(doses, now, settings.halfLifeHours);
   const forecast = forecastBedtime(doses, settings, zone, now);
   const advice = advise(doses, settings, { todayMg, forecast, now });
-  // The figures are drawn first, and the curve a frame later.
-  const chart = useDeferredValue(
-    useMemo(() => ({ doses, settings, zone, now }), [doses, settings, zone, now]),
-  );
 
   return (
-    <FeatureCard style={styles.card}>
+    <>
       <View style={styles.figures}>
         <View accessible style={layout.shrink}>
           <Caption>{t('today.inBody')}</Caption>
@@ -98,17 +89,38 @@ export function BodyCard(): ReactNode {
           </Text>
         </View>
       </View>
-      <DecayChart {...chart} />
+      <DecayChart doses={doses} settings={settings} zone={zone} now={now} forecast={forecast} />
       <Text testID="advice" variant="small" style={[layout.centerText, styles.advice]}>
         {adviceText(format, advice, settings.bedtimeTargetMg, clock)}
       </Text>
-      {DISCLAIMER}
-    </FeatureCard>
+    </>
+  );
+});
+
+/** The caffeine in the body now and at bedtime, the curve between them, and what still fits. */
+export function BodyCard(): ReactNode {
+  const clock = useClock();
+  const settings = useSettings();
+  const doses = useDosesAround(clock.today);
+  // The ring is drawn first, at the start and after a save, and this a frame later.
+  const state = useDeferredValue<BodyState | null>(
+    useMemo(() => ({ doses, settings, clock }), [doses, settings, clock]),
+    null,
+  );
+  return useMemo(
+    () => (
+      <FeatureCard style={styles.card}>
+        {state && <Figures {...state} />}
+        {state && <Disclaimer />}
+      </FeatureCard>
+    ),
+    [state],
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
+  // As tall empty as full, so that the buttons below never move.
+  card: { minHeight: 204, gap: 0, paddingBottom: 0 },
   figures: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACE.sm },
   advice: { marginTop: 6 },
   // Its target reaches up over the advice, which keeps the card short.

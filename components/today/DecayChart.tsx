@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ import { layout } from '@/components/ui/layout';
 import { useTheme } from '@/components/ui/theme';
 import { Tooltip } from '@/components/ui/Tooltip';
 import { useWidth } from '@/components/ui/useWidth';
-import { forecastBedtime } from '@/domain/bedtime';
+import type { Forecast } from '@/domain/bedtime';
 import { type Dose, remainingAt } from '@/domain/caffeine';
 import { type CurvePoint, decayCurve } from '@/domain/curve';
 import type { Settings } from '@/domain/schema';
@@ -28,10 +28,11 @@ interface Props {
   settings: Settings;
   zone: Zone;
   now: number;
+  forecast: Forecast;
 }
 
 /** The past solid and the forecast dashed, with marks for now and bedtime. A touch reads off the level. */
-export const DecayChart = memo(function DecayChart({ doses, settings, zone, now }: Props) {
+export function DecayChart({ doses, settings, zone, now, forecast }: Props): ReactNode {
   const format = useFormat();
   const theme = useTheme();
   const [width, onLayout] = useWidth(CARD_INSET);
@@ -42,13 +43,7 @@ export const DecayChart = memo(function DecayChart({ doses, settings, zone, now 
     return () => clearTimeout(timer);
   }, [touchedAt]);
 
-  const { forecast, curve } = useMemo(() => {
-    const next = forecastBedtime(doses, settings, zone, now);
-    return {
-      forecast: next,
-      curve: decayCurve(doses, settings.halfLifeHours, { zone, now, bedtime: next.at }),
-    };
-  }, [doses, settings, zone, now]);
+  const curve = decayCurve(doses, settings.halfLifeHours, { zone, now, bedtime: forecast.at });
 
   const span = curve.to - curve.from;
   const topMg = Math.max(curve.peakMg, 2 * settings.bedtimeTargetMg);
@@ -120,4 +115,4 @@ export const DecayChart = memo(function DecayChart({ doses, settings, zone, now 
       )}
     </View>
   );
-});
+}

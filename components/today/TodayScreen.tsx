@@ -11,7 +11,9 @@ import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Text';
+import { useSecondFrame } from '@/components/ui/useSecondFrame';
 import { SPACE } from '@/constants/theme';
+import type { Drink } from '@/domain/schema';
 import { useToday } from '@/store/clock';
 import { useDrinksOnDays } from '@/store/selectors';
 
@@ -20,13 +22,16 @@ import { FillingBottle } from './FillingBottle';
 import { LimitRing } from './LimitRing';
 
 function TodaysDate(): ReactNode {
-  return <Hint>{useFormat().day(useToday())}</Hint>;
+  const format = useFormat();
+  const today = useToday();
+  return useSecondFrame() && <Hint>{format.day(today)}</Hint>;
 }
 
 function TodaysDrinks(): ReactNode {
   const { t } = useFormat();
   // The figures are drawn first, and the rows a frame later.
-  const drinks = useDeferredValue(useDrinksOnDays(useToday()));
+  const drinks = useDeferredValue<Drink[] | null>(useDrinksOnDays(useToday()), null);
+  if (!drinks) return null;
   if (drinks.length > 0) return <DrinkList drinks={drinks} />;
   return (
     <EmptyState icon="cafe-outline" title={t('today.empty')} hint={t('today.emptyHint')}>

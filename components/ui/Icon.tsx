@@ -1,12 +1,18 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { type ComponentProps, memo } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { create } from 'zustand';
 
 import type { ColorName } from '@/constants/theme';
 
 import { useTheme } from './theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+const useIconFont = create(() => ({ isLoaded: false }));
+
+export const loadIconFont = (): Promise<void> =>
+  Ionicons.loadFont().then(() => useIconFont.setState({ isLoaded: true }));
 
 interface Props {
   name: IconName;
@@ -14,12 +20,19 @@ interface Props {
   color?: ColorName;
 }
 
-/** Decoration: what it stands for is in a label. The box keeps its place while the font loads. */
+/**
+ * Decoration: what it stands for is in a label. It is one text node in the Ionicons font, since a month of
+ * the calendar draws dozens and the library's own component is three deep.
+ */
 export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: Props) {
   const theme = useTheme();
+  const { isLoaded } = useIconFont();
+  const box = { width: size, height: size, fontSize: size, lineHeight: size, color: theme[color] };
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={theme[color]} style={{ lineHeight: size }} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[isLoaded && styles.glyph, box]}>
+      {isLoaded && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 });
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });

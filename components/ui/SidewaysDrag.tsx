@@ -1,38 +1,25 @@
-import { type ReactNode, useMemo } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { create } from 'zustand';
 
-interface Props {
-  onMove?: (distance: number) => void;
-  /** A drag that the system cancels ends at 0. */
-  onEnd: (distance: number) => void;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
-  children?: ReactNode;
+import { whenIdle } from '@/services/idle';
+
+import type { PanAreaProps } from './PanArea';
+
+const useGestures = create<{ PanArea?: ComponentType<PanAreaProps> }>(() => ({}));
+
+/** Gesture Handler is large, so it is fetched when a screen with swipes is at rest. Buttons do the same jobs. */
+async function loadGestures(): Promise<void> {
+  if (useGestures.getState().PanArea) return;
+  await whenIdle();
+  const { PanArea } = await import('./PanArea');
+  useGestures.setState({ PanArea });
 }
 
-const START = 16;
-
 /** Follows a drag to the left or right, and leaves taps and vertical scrolling to others. */
-export function SidewaysDrag({ onMove, onEnd, style, testID = 'drag', children }: Props): ReactNode {
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId(testID)
-        .runOnJS(true)
-        .activeOffsetX([-START, START])
-        .failOffsetY([-START, START])
-        .onUpdate(({ translationX }) => onMove?.(translationX))
-        .onEnd(({ translationX }, finished) => onEnd(finished ? translationX : 0)),
-    [onMove, onEnd, testID],
-  );
-  return (
-    <GestureHandlerRootView style={style ?? {}}>
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <View collapsable={false} style={style}>
-          {children}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
-  );
+export function SidewaysDrag(props: PanAreaProps): ReactNode {
+  const { PanArea } = useGestures();
+  // A fetch that fails is tried again with the next row.
+  useEffect(() => void loadGestures().catch(() => undefined), []);
+  return PanArea ? <PanArea {...props} /> : <View style={props.style}>{props.children}</View>;
 }

@@ -9,7 +9,6 @@ import { SidewaysDrag } from './SidewaysDrag';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useAfterPaint } from './useAfterPaint';
 
 const BUTTON_WIDTH = 88;
 const FULL_SWIPE = 2 * BUTTON_WIDTH;
@@ -25,7 +24,6 @@ export function SwipeToDelete({ onPress, onDelete, children, ...row }: Props): R
   const { t } = useFormat();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const canSwipe = useAfterPaint();
   const [shift] = useState(() => new Animated.Value(0));
   const [isUncovered, setUncovered] = useState(false);
   const restsAt = useRef(0);
@@ -92,9 +90,7 @@ export function SwipeToDelete({ onPress, onDelete, children, ...row }: Props): R
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
         >
           {children}
-          {canSwipe && (
-            <SidewaysDrag testID="row-drag" onMove={follow} onEnd={release} style={StyleSheet.absoluteFill} />
-          )}
+          <SidewaysDrag testID="row-drag" onMove={follow} onEnd={release} style={StyleSheet.absoluteFill} />
         </Touchable>
       </Animated.View>
     </View>

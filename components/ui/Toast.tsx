@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -26,7 +26,8 @@ export function Toast(): ReactNode {
   const { t } = useFormat();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { notice } = useNotice();
+  // The figures that a save changed are drawn first.
+  const notice = useDeferredValue(useNotice().notice);
   const text = notice && (notice.problem ? problemText(t, notice.problem) : notice.message);
 
   useEffect(() => {

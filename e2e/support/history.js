@@ -1,7 +1,6 @@
 import { applyChange } from '@/domain/change';
-import { emptyLog } from '@/domain/log';
+import { EMPTY_LOG } from '@/domain/log';
 import { planAdd } from '@/domain/plans';
-import { defaultSettings } from '@/domain/schema';
 import { encodeChange } from '@/storage/codec';
 
 const DAY = 86_400_000;
@@ -50,7 +49,7 @@ export function madeUpDrinks({ count, now, perDay = 9, brands = 40, seed = 1 }) 
 
 /** What the app itself would have stored after saving these drinks. */
 export function storedEntries(drinks, now) {
-  const empty = emptyLog(defaultSettings('EUR'));
+  const empty = { ...EMPTY_LOG, settings: { ...EMPTY_LOG.settings, currency: 'EUR' } };
   const change = { ...planAdd(empty, drinks, now), summary: { onboarded: true } };
   return [...encodeChange(applyChange(empty, change), change)];
 }

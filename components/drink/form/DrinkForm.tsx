@@ -8,6 +8,7 @@ import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { ProblemNotice } from '@/components/ui/Notice';
 import { useOnce } from '@/components/ui/useOnce';
+import { useSecondFrame } from '@/components/ui/useSecondFrame';
 import { type Draft, isChanged } from '@/domain/draft';
 import { type DraftFaults, type DraftReading, readDraft } from '@/domain/readDraft';
 import type { Drink } from '@/domain/schema';
@@ -44,6 +45,7 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
   const [hasTried, setTried] = useState(false);
   const [problem, setProblem] = useState<Problem>();
   const [isSaved, setSaved] = useState(false);
+  const hasAllSections = useSecondFrame();
   const scroller = useRef<ScrollView>(null);
   const sectionViews = useRef<(View | null)[]>([]);
 
@@ -89,7 +91,7 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
   );
   return (
     <StackScreen title={title} footer={footer} scrollRef={scroller}>
-      {SECTIONS.map(({ Section, fields }, index) => (
+      {SECTIONS.slice(0, hasAllSections ? undefined : 1).map(({ Section, fields }, index) => (
         <View key={fields[0]} collapsable={false} ref={(view) => void (sectionViews.current[index] = view)}>
           <Section draft={draft} faults={hasTried ? reading.faults : NO_FAULTS} update={update} />
         </View>
