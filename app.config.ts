@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import ids from './constants/appleIds.json';
+
 const config: ExpoConfig = {
   name: 'Coffee Intake Tracker',
   slug: 'coffee-intake-tracker',
@@ -9,7 +11,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: 'com.example.coffeeintake',
+    bundleIdentifier: ids.bundleId,
     deploymentTarget: '17.0',
     supportsTablet: true,
   },

@@ -25,6 +25,9 @@ export interface Draft extends Record<DraftText, string> {
   /** What `day` and `time` were filled from. While they still show it, it is saved to the millisecond. */
   moment: Moment;
   position?: { lat: number; lng: number };
+  /** A stored photo by its `path`, or one just chosen by its temporary `uri`. */
+  photo?: { path?: string; uri?: string };
+  isPreparingPhoto: boolean;
   /** What the user has set, which choosing a brand leaves alone. */
   touched: Partial<Record<DraftText | 'drinkType' | 'caffeine', true>>;
 }
@@ -82,6 +85,7 @@ export const newDraft = (moment: Moment, currency: string): Draft => ({
   place: '',
   address: '',
   note: '',
+  isPreparingPhoto: false,
   touched: {},
 });
 
@@ -98,6 +102,7 @@ export const draftFromDrink = (brands: Log['brands'], drink: Drink, separators: 
   ...placeFields(drink),
   typedCaffeine: String(drink.caffeineMg),
   note: drink.note ?? '',
+  photo: drink.photoPath === undefined ? undefined : { path: drink.photoPath },
   touched: { drinkType: true, size: true, caffeine: true, price: true, currency: true, place: true },
 });
 

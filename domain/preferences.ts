@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { RANGES } from '@/constants/limits';
 import { ACCENT_NAMES } from '@/constants/theme';
 
+import { EntitlementSchema, noEntitlement } from './pro';
 import { InstantSchema, numberIn, UsualSchema } from './schema';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -18,6 +19,8 @@ export const PreferencesSchema = v.object({
     v.nullable(v.object({ drinkId: v.string(), savedAt: InstantSchema, usual: UsualSchema })),
     null,
   ),
+  /** What the App Store last said, for use offline. */
+  entitlement: v.optional(EntitlementSchema, noEntitlement(0)),
   /** The keys of damaged data that the user has been told of and has waved away. */
   damageSeen: v.optional(v.array(v.string()), []),
 });

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { BOTTLE_CAPACITY, type Range, RANGES } from '@/constants/limits';
 import { DRINK_TYPES } from '@/constants/presets';
 
+import { PICTURE_PATH } from './pictures';
+
 export function numberIn({ min, max, decimals }: Range): v.GenericSchema<number> {
   return v.custom<number>(
     (value) =>
@@ -17,6 +19,7 @@ const wholeFrom = (min: number, max = Number.MAX_SAFE_INTEGER): v.GenericSchema<
 export const InstantSchema = wholeFrom(0, 253_402_000_000_000);
 const currency = v.pipe(v.string(), v.length(3));
 const optionalText = v.optional(v.string());
+const picturePath = v.optional(v.pipe(v.string(), v.regex(PICTURE_PATH)));
 
 /** What is in the cup and what it cost: the part of a drink that one tap repeats. */
 const cup = {
@@ -44,14 +47,16 @@ export const DrinkSchema = v.object({
   lat: v.optional(v.number()),
   lng: v.optional(v.number()),
   note: optionalText,
-  photoPath: optionalText,
-  stickerPath: optionalText,
+  photoPath: picturePath,
+  stickerPath: picturePath,
   stickerState: v.picklist(['none', 'pending', 'done', 'fallback']),
   receiptSerial: wholeFrom(1),
   bottleId: v.string(),
   createdAt: InstantSchema,
   updatedAt: InstantSchema,
   deleted: v.boolean(),
+  /** Sync has brought the record to this device, and not yet its pictures. */
+  awaitsPictures: v.optional(v.literal(true)),
 });
 
 export const BrandSchema = v.object({

@@ -1,4 +1,4 @@
-import { shareTextFile } from '@/services/textFiles';
+import { sharing } from '@/services/sharing';
 
 import { ledger, useLog } from './log';
 import { updatePreferences, usePreferences } from './preferences';
@@ -15,5 +15,5 @@ export const acknowledgeDamage = (): Promise<void> =>
 
 export async function shareDamagedData(): Promise<void> {
   const text = JSON.stringify(await ledger.damagedBytes(), null, 2);
-  await shareTextFile('coffee-log-damaged-data.json', 'application/json', text);
+  await sharing.text('coffee-log-damaged-data.json', 'application/json', text);
 }

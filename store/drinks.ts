@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Change } from '@/domain/change';
 import { drinkById, type Log } from '@/domain/log';
+import { hasSticker } from '@/domain/pictures';
 import { planAdd, planDelete, planEdit } from '@/domain/plans';
-import type { DrinkInput, Usual } from '@/domain/schema';
+import type { Drink, DrinkInput, Usual } from '@/domain/schema';
+import { newPhotoFields, NO_PHOTO } from '@/domain/stickerPlans';
 import type { Day } from '@/domain/time';
 import { usualOf, withPinRepriced } from '@/domain/usuals';
 import { buzzSaved } from '@/services/haptics';
@@ -10,7 +13,9 @@ import { buzzSaved } from '@/services/haptics';
 import { momentNow } from './clock';
 import { commit, currentLog } from './log';
 import { attempt } from './notices';
+import { discardPicture, PHOTO, storePicture } from './pictures';
 import { updatePreferences } from './preferences';
+import { currentAllowance } from './pro';
 import { rankUsuals } from './usuals';
 
 export const newDrinkId = (): string => randomUUID();
@@ -30,24 +35,47 @@ export async function undoLog(id: string): Promise<void> {
   await commit((log, now) => planDelete(log, id, now), unlessRead(id));
 }
 
-/** Saves the form, as a new drink or over the one with that id. */
-export async function saveDrink(id: string, input: DrinkInput, { isNew }: { isNew: boolean }): Promise<void> {
-  const change = await (isNew
-    ? commit((log, now) => planAdd(log, [{ ...input, id }], now))
-    : commit((log, now) => planEdit(log, id, input, now), unlessRead(id)));
-  buzzSaved();
+interface FormSave {
+  id: string;
+  isNew: boolean;
+  input: DrinkInput;
+  /** The temporary URI of a new photo, null to remove the stored one, or undefined to leave it. */
+  photo: string | null | undefined;
+}
 
-  const saved = change?.drinks?.[0]?.after;
-  if (!saved) return;
+async function writeForm({ id, isNew, input, photo }: FormSave): Promise<Drink | undefined> {
+  const photoPath = photo ? await storePicture(photo, PHOTO) : undefined;
+  const { stickers } = currentAllowance();
+  function plan(log: Log, now: number): Change {
+    const picture = photoPath ? newPhotoFields(log, id, photoPath, stickers) : photo === null && NO_PHOTO;
+    const fields = { ...input, ...picture };
+    return isNew ? planAdd(log, [{ ...fields, id }], now) : planEdit(log, id, fields, now);
+  }
+  const countsStickers = photoPath !== undefined && stickers < Infinity;
+  try {
+    const change = await commit(plan, (log) => countsStickers || (!isNew && unlessRead(id)(log)));
+    return change?.drinks?.[0]?.after;
+  } catch (error) {
+    if (photoPath) await discardPicture(photoPath);
+    throw error;
+  }
+}
+
+/** Saves the form. `isPhotoPlain` says that the free limit kept a new photo from becoming a sticker. */
+export async function saveDrink(form: FormSave): Promise<{ isPhotoPlain: boolean }> {
+  const saved = await writeForm(form);
+  if (!saved) return { isPhotoPlain: false };
+  buzzSaved();
   const usual = usualOf(currentLog().brands, saved);
   // The drink is on disk by now, so a failure here must not make the form offer to save it again.
   await attempt('save', () =>
     updatePreferences(({ pins }) => ({
-      lastSaved: { drinkId: id, savedAt: saved.updatedAt, usual },
-      pins: isNew ? withPinRepriced(pins, usual) : pins,
+      lastSaved: { drinkId: saved.id, savedAt: saved.updatedAt, usual },
+      pins: form.isNew ? withPinRepriced(pins, usual) : pins,
     })),
   );
   rankUsuals();
+  return { isPhotoPlain: Boolean(form.photo) && !hasSticker(saved) };
 }
 
 export async function deleteDrink(id: string): Promise<void> {

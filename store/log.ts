@@ -26,8 +26,19 @@ export const ledger = new Ledger({
   },
 });
 
+const watchers = new Set<(change: Change) => void>();
+
+/** Calls back with each change once it is on disk, whoever made it. */
+export function watchChanges(watcher: (change: Change) => void): () => void {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+}
+
 /** The one path by which anything in the log changes. It resolves once the change is on disk. */
-export const commit = (plan: Plan, needsHistory?: (log: Log) => boolean): Promise<Change | undefined> =>
-  ledger.commit(plan, needsHistory);
+export async function commit(plan: Plan, needsHistory?: (log: Log) => boolean): Promise<Change | undefined> {
+  const change = await ledger.commit(plan, needsHistory);
+  if (change) for (const watcher of watchers) watcher(change);
+  return change;
+}
 
 export const WHOLE_HISTORY = (): boolean => true;

@@ -1,14 +1,16 @@
 import { create } from 'zustand';
 
 /** What the user was doing, or the app was doing for them, when something failed. */
-export type Attempt = 'save' | 'delete' | 'read' | 'share';
+export type Attempt = 'save' | 'delete' | 'read' | 'share' | 'store' | 'buy';
 
 export interface Problem {
   attempt: Attempt;
   error: unknown;
 }
 
-export type Notice = { problem: Problem } | { problem?: undefined; message: string; undo?: () => void };
+/** Work that goes on behind the screens has no text at hand, so it names its `news`. */
+export type Notice =
+  { problem: Problem } | { news: 'stickerFallback' } | { message: string; undo?: () => void };
 
 /** The toast at the top of the screen. */
 export const useNotice = create<{ notice?: Notice }>(() => ({}));
@@ -30,5 +32,5 @@ export async function attempt(what: Attempt, work: () => Promise<unknown>): Prom
 /** Clears a toast unless it tells of a problem. */
 export function clearNews(): void {
   const { notice } = useNotice.getState();
-  if (notice && !notice.problem) clearNotice();
+  if (notice && !('problem' in notice)) clearNotice();
 }

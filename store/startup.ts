@@ -12,7 +12,10 @@ import { disk } from '@/storage/disk';
 import { startClock, tick, useClock } from './clock';
 import { commit, ledger, WHOLE_HISTORY } from './log';
 import { attempt } from './notices';
+import { removeDroppedPictures } from './pictures';
 import { loadPreferences } from './preferences';
+import { followEntitlement } from './pro';
+import { makePendingStickers, makeStickersForNewPhotos } from './stickers';
 import { rankUsuals } from './usuals';
 
 type Startup = { phase: 'opening' | 'open' } | { phase: 'failed'; error: unknown };
@@ -45,19 +48,21 @@ const BREATH_MS = 40;
 const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, BREATH_MS)).then(whenIdle);
 
 async function readAndTidyHistory(): Promise<void> {
-  await whenIdle();
   if (!(await attempt('read', () => ledger.readHistorySlowly(breathe)))) return;
   await attempt('save', async () => {
     await commit(planRebuild, WHOLE_HISTORY);
     await commit(planPurge, WHOLE_HISTORY);
   });
+  await makePendingStickers();
 }
 
 /** All that goes on behind the screens while the app is open. Gives the function that stops it. */
 export function startBackgroundWork(): () => void {
-  void readAndTidyHistory();
+  let isStopped = false;
   const stops = [
     startClock(),
+    removeDroppedPictures(),
+    makeStickersForNewPhotos(),
     watchForeground(rankUsuals),
     disk.watch(() => void attempt('read', () => ledger.refresh())),
     useClock.subscribe(({ today }, before) => {
@@ -65,5 +70,15 @@ export function startBackgroundWork(): () => void {
         void attempt('read', () => ledger.readMonths(recentMonths(today)).then(rankUsuals));
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  // What Today does not need waits until it has been drawn.
+  void whenIdle().then(() => {
+    if (isStopped) return;
+    stops.push(followEntitlement());
+    void makePendingStickers();
+    void readAndTidyHistory();
+  });
+  return () => {
+    isStopped = true;
+    stops.forEach((stop) => stop());
+  };
 }

@@ -66,7 +66,7 @@ export const DayCell = memo(function DayCell({
       </Text>
       {cover && (
         <>
-          <DrinkPicture isBare drink={cover} size={26} />
+          <DrinkPicture isBare drink={cover} size={24} />
           {/* A day over the limit has a thicker bar, so that colour is not the only sign. */}
           <View style={[styles.track, level === 'over' && styles.over]}>
             <View style={{ flex: Math.min(1, mg / limitMg), backgroundColor: theme[level] }} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, type Ref, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
@@ -7,8 +7,9 @@ import { FeatureCard } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { SidewaysDrag } from '@/components/ui/SidewaysDrag';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
 import { useIsNarrow } from '@/components/ui/useWidth';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { firstDayOf, shiftMonth } from '@/domain/calendar';
 import type { Day } from '@/domain/time';
 import { selectDay, showMonth, useCalendar } from '@/store/calendar';
@@ -17,7 +18,8 @@ import { MonthGrid } from './MonthGrid';
 
 const TURN_DISTANCE = 50;
 
-export function MonthCard(): ReactNode {
+export function MonthCard({ ref }: { ref: Ref<View> }): ReactNode {
+  const theme = useTheme();
   const format = useFormat();
   const { day, month, today } = useCalendar();
   const isNarrow = useIsNarrow();
@@ -35,18 +37,34 @@ export function MonthCard(): ReactNode {
   );
   const select = useCallback((chosen: Day) => void (isDragging.current || selectDay(chosen)), []);
 
+  // The arrows lie over the card and not in it, so that a shared month has none.
   return (
-    <FeatureCard style={[styles.card, isNarrow && styles.narrow]}>
-      <View style={layout.spread}>
+    <View style={isNarrow && styles.narrow}>
+      <View ref={ref} collapsable={false} style={{ backgroundColor: theme.page }}>
+        <FeatureCard style={styles.card}>
+          <View style={[layout.center, styles.title]}>
+            <Text
+              testID="month-title"
+              role="heading"
+              aria-live="polite"
+              variant="heading"
+              maxFontSizeMultiplier={1.3}
+            >
+              {format.day(firstDayOf(month), 'monthAndYear')}
+            </Text>
+          </View>
+          <SidewaysDrag testID="month-drag" onMove={drag} onEnd={release}>
+            <MonthGrid month={month} today={today} selected={day} onSelect={select} />
+          </SidewaysDrag>
+        </FeatureCard>
+      </View>
+      <View style={[layout.spread, layout.passThrough, styles.arrows]}>
         <IconButton
           testID="previous-month"
           icon="chevron-back"
           label={format.t('calendar.previous')}
           onPress={() => turn(-1)}
         />
-        <Text testID="month-title" role="heading" aria-live="polite" variant="heading" style={layout.shrink}>
-          {format.day(firstDayOf(month), 'monthAndYear')}
-        </Text>
         <IconButton
           testID="next-month"
           icon="chevron-forward"
@@ -54,14 +72,13 @@ export function MonthCard(): ReactNode {
           onPress={() => turn(1)}
         />
       </View>
-      <SidewaysDrag testID="month-drag" onMove={drag} onEnd={release}>
-        <MonthGrid month={month} today={today} selected={day} onSelect={select} />
-      </SidewaysDrag>
-    </FeatureCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  narrow: { marginHorizontal: -SPACE.md },
   card: { gap: 0, padding: SPACE.xs, paddingTop: 0 },
-  narrow: { marginHorizontal: -SPACE.gap, paddingHorizontal: 1 },
+  title: { height: TOUCH_TARGET },
+  arrows: { position: 'absolute', top: 0, left: SPACE.xs, right: SPACE.xs },
 });

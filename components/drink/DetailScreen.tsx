@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { goBack, openEdit } from '@/components/navigation/routes';
 import { StackScreen } from '@/components/navigation/StackScreen';
+import { ReceiptPanel } from '@/components/receipt/ReceiptPanel';
 import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Hint, Text } from '@/components/ui/Text';
 import { useOnce } from '@/components/ui/useOnce';
-import { SPACE } from '@/constants/theme';
 import type { Drink } from '@/domain/schema';
 import { isAmong, USUAL_PLACES, usualOf } from '@/domain/usuals';
 import { useLog } from '@/store/log';
@@ -44,9 +44,9 @@ function Actions({ drink }: { drink: Drink }): ReactNode {
     if (displaced) showNotice({ message: t('detail.pinnedInstead', { name: format.name(displaced) }) });
   }
 
-  const button = { kind: 'soft', style: styles.action } as const;
+  const button = { kind: 'soft', style: layout.half } as const;
   return (
-    <View style={styles.actions}>
+    <View style={layout.buttons}>
       <Button {...button} testID="log-again" icon="add" label={t('detail.again')} onPress={logAgain} />
       <Button
         {...button}
@@ -81,20 +81,19 @@ export function DetailScreen(): ReactNode {
       {(drink) => (
         <StackScreen title={t('detail.title')}>
           <FeatureCard style={layout.center}>
-            <DrinkPicture drink={drink} size={88} />
+            <DrinkPicture drink={drink} size={drink.photoPath ? 200 : 88} />
             <Text role="heading" variant="figure" style={layout.centerText}>
               {name(drink)}
             </Text>
+            {drink.stickerState === 'fallback' && (
+              <Hint style={layout.centerText}>{t('photo.stickerFallback')}</Hint>
+            )}
           </FeatureCard>
           <Actions drink={drink} />
           <DrinkFacts drink={drink} />
+          <ReceiptPanel drink={drink} />
         </StackScreen>
       )}
     </WithDrink>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  action: { flexGrow: 1, flexBasis: '40%' },
-});

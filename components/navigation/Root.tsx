@@ -1,3 +1,5 @@
+import './guardBrowser';
+
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -33,7 +35,9 @@ function Screens(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="add" options={MODAL} />
           <Stack.Screen name="edit/[id]" options={MODAL} />
+          <Stack.Screen name="paywall" options={MODAL} />
           <Stack.Screen name="drink/[id]" />
+          <Stack.Screen name="brand/[id]" />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

@@ -12,6 +12,12 @@ export function openAdd({ day, usual }: { day?: Day; usual?: Usual } = {}): void
 export const openDrink = (id: string): void => router.navigate(`/drink/${encodeURIComponent(id)}`);
 export const openEdit = (id: string): void => router.navigate(`/edit/${encodeURIComponent(id)}`);
 
+export const openBrand = (id: string): void => router.navigate(`/brand/${encodeURIComponent(id)}`);
+export const openPaywall = (): void => router.navigate('/paywall');
+
+/** Leaves the form for the paywall, which says that the free stickers are used. */
+export const offerProForStickers = (): void => router.replace('/paywall?reason=stickers');
+
 /** A screen that was opened by a link has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

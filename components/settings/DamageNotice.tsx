@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ export function DamageNotice(): ReactNode {
   if (!useHasNewDamage()) return null;
   return (
     <Notice isProblem text={t('fault.damaged')}>
-      <View style={[layout.wrap, styles.buttons]}>
+      <View style={layout.links}>
         <SaveDamagedButton kind="link" />
         <Button
           testID="dismiss-damage"
@@ -38,5 +38,3 @@ export function DamageNotice(): ReactNode {
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { justifyContent: 'space-between' } });

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { problemText } from '@/components/format/faults';
 import { useFormat } from '@/components/format/useFormat';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { clearNotice, useNotice } from '@/store/notices';
+import { clearNotice, type Notice, useNotice } from '@/store/notices';
 
 import { layout } from './layout';
 import { Text } from './Text';
@@ -14,6 +15,11 @@ import { themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 const SHOWN_MS = 6000;
+
+function noticeText(t: TFunction, notice: Notice): string {
+  if ('problem' in notice) return problemText(t, notice.problem);
+  return 'news' in notice ? t(`photo.${notice.news}`) : notice.message;
+}
 
 /** On iOS a modal screen would cover anything drawn at the root. */
 function AboveModals({ children }: { children: ReactNode }): ReactNode {
@@ -28,24 +34,25 @@ export function Toast(): ReactNode {
   const insets = useSafeAreaInsets();
   // The figures that a save changed are drawn first.
   const notice = useDeferredValue(useNotice().notice);
-  const text = notice && (notice.problem ? problemText(t, notice.problem) : notice.message);
+  const text = notice && noticeText(t, notice);
+  const isProblem = notice !== undefined && 'problem' in notice;
 
   useEffect(() => {
     if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
-    const timer = notice && !notice.problem ? setTimeout(clearNotice, SHOWN_MS) : undefined;
+    const timer = notice && !isProblem ? setTimeout(clearNotice, SHOWN_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [notice, text]);
+  }, [notice, text, isProblem]);
 
   if (!notice) return null;
-  const undo = notice.problem ? undefined : notice.undo;
+  const undo = 'undo' in notice ? notice.undo : undefined;
   return (
     <AboveModals>
       <View style={[styles.place, layout.passThrough, { top: insets.top + SPACE.xs }]}>
         <View style={[layout.readable, layout.passThrough]}>
           <View
-            role={notice.problem ? 'alert' : 'status'}
-            testID={notice.problem ? 'problem' : 'toast'}
-            style={[styles.toast, notice.problem && styles.problem]}
+            role={isProblem ? 'alert' : 'status'}
+            testID={isProblem ? 'problem' : 'toast'}
+            style={[styles.toast, isProblem && styles.problem]}
           >
             <Text color="page" style={styles.text}>
               {text}

@@ -15,6 +15,10 @@ export const layout = StyleSheet.create({
   /** Fields side by side, each as tall as its own message needs. */
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gap },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  /** Buttons two to a row, each with `half`, or one to a row when their text is large. */
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
   untouchable: { pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },

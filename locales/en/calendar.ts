@@ -1,6 +1,7 @@
 export const calendar = {
   previous: 'Previous month',
   next: 'Next month',
+  share: 'Share month',
   goToToday: 'Go to today',
   day: '{{day}}: {{cups}}, {{mg}} mg, {{level}}',
   emptyDay: '{{day}}: no cups',

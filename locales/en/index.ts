@@ -1,11 +1,14 @@
 import { calendar } from './calendar';
+import { collection, photo, receipt } from './collection';
 import { common, fault, fieldFault, tabs, unit } from './common';
 import { detail, drinkType, form, lookup } from './drink';
+import { privacy, pro } from './pro';
 import { onboarding, settings } from './settings';
 import { estimate, today } from './today';
 
 export const en = {
   calendar,
+  collection,
   common,
   detail,
   drinkType,
@@ -15,6 +18,10 @@ export const en = {
   form,
   lookup,
   onboarding,
+  photo,
+  privacy,
+  pro,
+  receipt,
   settings,
   tabs,
   today,

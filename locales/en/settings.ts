@@ -19,5 +19,15 @@ export const settings = {
   scheme: { system: 'System', light: 'Light', dark: 'Dark' },
   accent: { green: 'Green', blue: 'Blue', orange: 'Orange', purple: 'Purple', red: 'Red', teal: 'Teal' },
   accentLabel: 'Accent colour',
+  receiptStyle: 'Receipt style',
+  bottleStyle: 'Bottle style',
+  style: {
+    classic: 'Classic',
+    diner: 'Diner',
+    typewriter: 'Typewriter',
+    milk: 'Milk',
+    jar: 'Jar',
+    flask: 'Flask',
+  },
   version: 'Version {{version}}',
 } as const;

@@ -4,8 +4,6 @@ export const today = {
   over: '{{mg}} mg over',
   level: { under: 'under the limit', near: 'near the limit', over: 'over the limit' },
   ring: '{{mg}} of {{limit}} mg today, {{level}}',
-  bottleCount: '{{cups}} / {{capacity}}',
-  bottle: 'Bottle {{index}}: {{cups}} of {{capacity}} cups',
   inBody: 'In your body now',
   atBedtime: 'At bedtime, {{time}}',
   pastBedtime: 'Past bedtime',

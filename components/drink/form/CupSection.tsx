@@ -67,7 +67,7 @@ export function CupSection(section: SectionProps): ReactNode {
         </Hint>
       )}
       <ShotControls {...section} />
-      <View style={[layout.wrap, styles.links]}>
+      <View style={layout.links}>
         <Button
           testID="open-lookup"
           kind="link"
@@ -96,5 +96,4 @@ export function CupSection(section: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingBottom: SPACE.xs },
-  links: { justifyContent: 'space-between' },
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
-import { goBack } from '@/components/navigation/routes';
+import { goBack, offerProForStickers } from '@/components/navigation/routes';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +18,7 @@ import type { Problem } from '@/store/notices';
 
 import { CupSection } from './CupSection';
 import { Impact } from './Impact';
+import { PhotoSection } from './PhotoSection';
 import { PlaceSection } from './PlaceSection';
 import { PurchaseSection } from './PurchaseSection';
 import { TimeSection } from './TimeSection';
@@ -26,6 +27,7 @@ const SECTIONS = [
   { Section: CupSection, fields: ['name', 'size', 'caffeine'] },
   { Section: TimeSection, fields: ['day', 'time'] },
   { Section: PurchaseSection, fields: ['brand', 'price', 'currency'] },
+  { Section: PhotoSection, fields: [] },
   { Section: PlaceSection, fields: ['place', 'address', 'note'] },
 ] as const;
 
@@ -44,7 +46,7 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
   const [draft, update] = useState(initial);
   const [hasTried, setTried] = useState(false);
   const [problem, setProblem] = useState<Problem>();
-  const [isSaved, setSaved] = useState(false);
+  const [saved, setSaved] = useState<{ isPhotoPlain: boolean }>();
   const hasAllSections = useSecondFrame();
   const scroller = useRef<ScrollView>(null);
   const sectionViews = useRef<(View | null)[]>([]);
@@ -53,15 +55,16 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
     readDraft(draft, { now, zone, separators: region, keptInstant: edited?.consumedAt });
   const reading = readAt(clock);
 
-  useLeaveGuard(!isSaved && isChanged(draft, initial), {
+  useLeaveGuard(!saved && isChanged(draft, initial), {
     title: t('form.discardTitle'),
     body: t('form.discardBody'),
     yes: t('form.discard'),
     no: t('form.keepEditing'),
   });
   useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+    if (saved?.isPhotoPlain) offerProForStickers();
+    else if (saved) goBack();
+  }, [saved]);
 
   function scrollToFirst(faults: DraftFaults): void {
     const index = SECTIONS.findIndex(({ fields }) => fields.some((field) => faults[field]));
@@ -69,14 +72,14 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
   }
 
   const [save, isSaving] = useOnce(async () => {
-    if (isSaved) return;
+    if (saved) return;
     const { input, faults } = readAt(tick());
     setTried(true);
     setProblem(undefined);
     if (!input) return scrollToFirst(faults);
     try {
-      await saveDrink(id, input, { isNew: !edited });
-      setSaved(true);
+      const photo = initial.photo && !draft.photo ? null : draft.photo?.uri;
+      setSaved(await saveDrink({ id, isNew: !edited, input, photo }));
     } catch (error) {
       setProblem({ attempt: 'save', error });
     }
@@ -86,13 +89,19 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
     <>
       {problem && <ProblemNotice problem={problem} />}
       {reading.dose && <Impact dose={reading.dose} drinkId={id} />}
-      <Button testID="save-drink" label={t('form.save')} busy={isSaving} onPress={save} />
+      <Button
+        testID="save-drink"
+        label={t('form.save')}
+        busy={isSaving}
+        disabled={draft.isPreparingPhoto}
+        onPress={save}
+      />
     </>
   );
   return (
     <StackScreen title={title} footer={footer} scrollRef={scroller}>
-      {SECTIONS.slice(0, hasAllSections ? undefined : 1).map(({ Section, fields }, index) => (
-        <View key={fields[0]} collapsable={false} ref={(view) => void (sectionViews.current[index] = view)}>
+      {SECTIONS.slice(0, hasAllSections ? undefined : 1).map(({ Section }, index) => (
+        <View key={index} collapsable={false} ref={(view) => void (sectionViews.current[index] = view)}>
           <Section draft={draft} faults={hasTried ? reading.faults : NO_FAULTS} update={update} />
         </View>
       ))}

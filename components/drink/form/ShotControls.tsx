@@ -22,7 +22,7 @@ export function ShotControls({ draft, update }: SectionProps): ReactNode {
   const set = (count: number, decaf = draft.decaf): void =>
     update((current) => withShots(current, count, decaf));
   return (
-    <View style={[layout.wrap, styles.row]}>
+    <View style={layout.links}>
       <View style={styles.stepper}>
         <IconButton
           testID="fewer-shots"
@@ -53,7 +53,6 @@ export function ShotControls({ draft, update }: SectionProps): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { justifyContent: 'space-between' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

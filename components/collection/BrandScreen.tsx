@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrinkRow } from '@/components/drink/DrinkRow';
+import { useFormat } from '@/components/format/useFormat';
+import { StackFrame } from '@/components/navigation/StackScreen';
+import { HistoryWait } from '@/components/ui/HistoryWait';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { drinksOfBrand } from '@/domain/collection';
+import { useLog } from '@/store/log';
+import { useHistory } from '@/store/selectors';
+
+import { cupsAndSpending } from './BrandGallery';
+import { VIRTUALISED } from './listProps';
+
+export function BrandScreen(): ReactNode {
+  const format = useFormat();
+  const insets = useSafeAreaInsets();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const history = useHistory();
+  const { months, brands } = useLog(({ log }) => log);
+  const drinks = useMemo(
+    () => (history.isRead ? drinksOfBrand({ months }, id) : []),
+    [history.isRead, months, id],
+  );
+  return (
+    <StackFrame title={brands.get(id)?.name ?? format.t('form.brand')}>
+      <FlatList
+        {...VIRTUALISED}
+        initialNumToRender={12}
+        data={drinks}
+        renderItem={({ item }) => <DrinkRow isDated drink={item} />}
+        contentContainerStyle={[layout.readable, { paddingBottom: insets.bottom + SPACE.md }]}
+        ListHeaderComponentStyle={styles.summary}
+        ListHeaderComponent={
+          history.isRead ? (
+            <Text color="secondary">{cupsAndSpending(format, drinks)}</Text>
+          ) : (
+            <HistoryWait history={history} />
+          )
+        }
+      />
+    </StackFrame>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { paddingBottom: SPACE.gap } });

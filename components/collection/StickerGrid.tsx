@@ -1,0 +1,109 @@
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { DrinkPicture } from '@/components/drink/DrinkPicture';
+import { joinFacts } from '@/components/format/format';
+import { useFormat } from '@/components/format/useFormat';
+import { openDrink } from '@/components/navigation/routes';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useWidth } from '@/components/ui/useWidth';
+import { DRINK_TYPES } from '@/constants/presets';
+import { SPACE } from '@/constants/theme';
+import { passes, type StickerFilter, stickersNewestFirst } from '@/domain/collection';
+import type { Drink } from '@/domain/schema';
+import { dayOf } from '@/domain/time';
+import { useLog } from '@/store/log';
+
+import { FilterRow } from './FilterRow';
+import { type CollectionListProps, VIRTUALISED } from './listProps';
+
+const TILE_WIDTH = 115;
+
+const StickerTile = memo(function StickerTile({ drink, width }: { drink: Drink; width: number }) {
+  const format = useFormat();
+  const day = format.day(dayOf(drink), 'date');
+  return (
+    <Touchable
+      testID="sticker-tile"
+      aria-label={joinFacts(format.name(drink), day)}
+      onPress={() => openDrink(drink.id)}
+      style={[layout.center, layout.tightStack, { width }]}
+    >
+      <DrinkPicture drink={drink} size={width - SPACE.gap} />
+      <Text variant="tiny" color="secondary" style={layout.centerText}>
+        {day}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function StickerGrid({ scrollProps, header }: CollectionListProps): ReactNode {
+  const { t } = useFormat();
+  const { months, brands } = useLog(({ log }) => log);
+  const [width] = useWidth();
+  const columns = Math.max(3, Math.round(width / TILE_WIDTH));
+  const [filter, setFilter] = useState<StickerFilter>({});
+  const stickers = useMemo(() => stickersNewestFirst({ months }), [months]);
+  const shown = useMemo(() => stickers.filter((drink) => passes(drink, filter)), [stickers, filter]);
+  const choices = useMemo(() => {
+    const types = new Set(stickers.map((drink) => drink.drinkType));
+    const brandIds = new Set(stickers.map((drink) => drink.brandId ?? ''));
+    return {
+      types: DRINK_TYPES.filter((type) => types.has(type)).map((value) => ({
+        value,
+        label: t(`drinkType.${value}`),
+      })),
+      brands: [...brandIds]
+        .flatMap((id) => brands.get(id) ?? [])
+        .map(({ id, name }) => ({ value: id, label: name })),
+    };
+  }, [stickers, brands, t]);
+
+  const filters = (
+    <View style={styles.filters}>
+      <FilterRow
+        testID="filter-type"
+        allLabel={t('collection.allTypes')}
+        choices={choices.types}
+        value={filter.drinkType}
+        onChange={(drinkType) => setFilter({ ...filter, drinkType })}
+      />
+      {(choices.brands.length > 0 || filter.brandId) && (
+        <FilterRow
+          testID="filter-brand"
+          allLabel={t('collection.allBrands')}
+          choices={choices.brands}
+          value={filter.brandId}
+          onChange={(brandId) => setFilter({ ...filter, brandId })}
+        />
+      )}
+    </View>
+  );
+  return (
+    <FlatList
+      {...scrollProps}
+      {...VIRTUALISED}
+      key={columns}
+      numColumns={columns}
+      data={shown}
+      renderItem={({ item }) => <StickerTile drink={item} width={Math.floor(width / columns)} />}
+      ListHeaderComponent={
+        <>
+          {header}
+          {stickers.length > 0 && filters}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="images-outline"
+          title={t(stickers.length > 0 ? 'collection.noMatch' : 'collection.noStickers')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingBottom: SPACE.gap } });

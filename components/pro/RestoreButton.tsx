@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+
+import { useFormat } from '@/components/format/useFormat';
+import { Button } from '@/components/ui/Button';
+import { Notice, ProblemNotice } from '@/components/ui/Notice';
+import { useOnce } from '@/components/ui/useOnce';
+import { restorePurchases } from '@/store/pro';
+
+export function RestoreButton(): ReactNode {
+  const { t } = useFormat();
+  const [outcome, setOutcome] = useState<{ isPro: boolean } | { error: unknown }>();
+  const [restore, isBusy] = useOnce(() => {
+    setOutcome(undefined);
+    return restorePurchases().then(
+      (isPro) => setOutcome({ isPro }),
+      (error: unknown) => setOutcome({ error }),
+    );
+  });
+  return (
+    <>
+      <Button
+        testID="restore-purchases"
+        kind="soft"
+        label={t('pro.restore')}
+        busy={isBusy}
+        onPress={restore}
+      />
+      {outcome && 'error' in outcome && (
+        <ProblemNotice problem={{ attempt: 'store', error: outcome.error }} />
+      )}
+      {outcome && 'isPro' in outcome && (
+        <Notice text={t(outcome.isPro ? 'pro.restored' : 'pro.nothingToRestore')} />
+      )}
+    </>
+  );
+}

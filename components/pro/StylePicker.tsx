@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useFormat } from '@/components/format/useFormat';
+import { ALLOWANCES } from '@/domain/pro';
+import { attempt } from '@/store/notices';
+import { useAllowance, useStyle } from '@/store/pro';
+import { saveSettings } from '@/store/settings';
+
+import { GatedChoice } from './GatedChoice';
+
+export function StylePicker({ name }: { name: 'receiptStyle' | 'bottleStyle' }): ReactNode {
+  const { t } = useFormat();
+  return (
+    <GatedChoice
+      label={t(`settings.${name}`)}
+      segments={ALLOWANCES.pro[name].map((value) => ({
+        value,
+        label: t(`settings.style.${value}`),
+        testID: `style-${value}`,
+      }))}
+      allowed={useAllowance()[name]}
+      value={useStyle(name)}
+      onChange={(value) => void attempt('save', () => saveSettings({ [name]: value }))}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { localBilling } from './localBilling';
+
+export const billing = localBilling();

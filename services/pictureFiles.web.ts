@@ -1,0 +1,33 @@
+import { clear, createStore, delMany, get, set } from 'idb-keyval';
+
+import type { PictureFiles } from './types';
+
+const store = createStore('coffee-intake-pictures', 'pictures');
+const urls = new Map<string, string>();
+
+function forget(paths: Iterable<string>): void {
+  for (const path of paths) {
+    URL.revokeObjectURL(urls.get(path) ?? '');
+    urls.delete(path);
+  }
+}
+
+export const pictureFiles: PictureFiles = {
+  async keep(uri, path) {
+    await set(path, await (await fetch(uri)).blob(), store);
+    urls.set(path, uri);
+  },
+  async uriOf(path) {
+    const blob = urls.has(path) ? undefined : await get<Blob>(path, store);
+    if (blob && !urls.has(path)) urls.set(path, URL.createObjectURL(blob));
+    return urls.get(path);
+  },
+  async remove(paths) {
+    await delMany([...paths], store);
+    forget(paths);
+  },
+  async removeAll() {
+    await clear(store);
+    forget(urls.keys());
+  },
+};

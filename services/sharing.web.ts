@@ -1,0 +1,47 @@
+import { Asset } from 'expo-asset';
+
+import type { Sharing } from './types';
+
+const KEEP_URL_MS = 60_000;
+const PIXELS_PER_POINT = 3;
+
+function download(name: string, content: Blob): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+}
+
+let printFrame: HTMLIFrameElement | undefined;
+
+export const sharing: Sharing = {
+  text: async (name, mimeType, text) => download(name, new Blob([text], { type: mimeType })),
+  // view-shot's web build is a call to html2canvas that cannot set the scale, and blurs on a 1x screen.
+  async image(name, view) {
+    const { default: html2canvas } = await import('html2canvas');
+    const canvas = await html2canvas(view as unknown as HTMLElement, {
+      scale: PIXELS_PER_POINT,
+      logging: false,
+    });
+    download(name, await (await fetch(canvas.toDataURL('image/png'))).blob());
+  },
+  async saveToPhotos(name, view) {
+    await sharing.image(name, view);
+    return 'downloaded';
+  },
+  async pdf(_name, html) {
+    // The frame outlives the call, since some browsers return from print() with the dialog still open.
+    printFrame?.remove();
+    const frame = (printFrame = document.createElement('iframe'));
+    frame.style.cssText = 'position:fixed;visibility:hidden';
+    frame.srcdoc = html;
+    await new Promise((resolve) => {
+      frame.onload = resolve;
+      document.body.append(frame);
+    });
+    await frame.contentDocument?.fonts.ready;
+    frame.contentWindow?.print();
+  },
+  fontUrl: async (font) => Asset.fromModule(font).uri,
+};

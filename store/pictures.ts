@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+
+import { filesDropped, picturePath, thumbnailPath, withThumbnail } from '@/domain/pictures';
+import { redraw, type Redrawing } from '@/services/imaging';
+import { pictureFiles } from '@/services/pictureFiles';
+
+import { watchChanges } from './log';
+import { attempt } from './notices';
+
+export const PHOTO: Redrawing = { longestSide: 1280, format: 'jpeg' };
+export const CUT_OUT: Redrawing = { longestSide: 720, format: 'png' };
+export const CROPPED: Redrawing = { longestSide: 720, format: 'jpeg', isSquare: true };
+const THUMBNAIL_SIDE = 288;
+
+/** A picked photo as the form previews it. It rejects if the picture cannot be read. */
+export const preparePhoto = (uri: string): Promise<string> => redraw(uri, PHOTO);
+
+export const discardPicture = (path: string | undefined): Promise<boolean> =>
+  attempt('delete', () => pictureFiles.remove(withThumbnail(path)));
+
+/** Stores a picture and its thumbnail, and gives its path. The source stays, in case the save is tried again. */
+export async function storePicture(uri: string, size: Redrawing): Promise<string> {
+  const path = picturePath(randomUUID(), size.format);
+  const thumbnail = { ...size, longestSide: THUMBNAIL_SIDE, isSquare: size.format === 'jpeg' };
+  try {
+    await pictureFiles.keep(await redraw(uri, size), path);
+    await pictureFiles.keep(await redraw(uri, thumbnail), thumbnailPath(path));
+  } catch (error) {
+    await discardPicture(path);
+    throw error;
+  }
+  return path;
+}
+
+/** Removes a picture's files once no drink has it, whether an edit, a delete or sync took it away. */
+export const removeDroppedPictures = (): (() => void) =>
+  watchChanges(({ drinks = [] }) => {
+    const paths = filesDropped(drinks);
+    if (paths.length > 0) void attempt('delete', () => pictureFiles.remove(paths));
+  });
+
+/** Undefined until the file has been found. It is looked for again when sync has brought it. */
+export function usePictureUri(path: string | undefined, isAwaited = false): string | undefined {
+  const [found, setFound] = useState<{ path: string; uri?: string }>();
+  useEffect(() => {
+    if (path === undefined) return undefined;
+    let isWanted = true;
+    pictureFiles.uriOf(path).then(
+      (uri) => isWanted && setFound({ path, uri }),
+      () => undefined,
+    );
+    return () => void (isWanted = false);
+  }, [path, isAwaited]);
+  return found?.path === path ? found?.uri : undefined;
+}
