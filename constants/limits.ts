@@ -23,3 +23,4 @@ export const FUTURE_GRACE_MINUTES = 5;
 export const EARLIEST_DAY = '1970-01-02';
 export const BOTTLE_CAPACITY = 50;
 export const TOMBSTONE_DAYS = 30;
+export const IMPORT_LIMITS = { rows: 200_000, bytes: 50 * 1024 * 1024 } as const;

@@ -1,8 +1,6 @@
-import { BOTTLE_CAPACITY } from '@/constants/limits';
-
-import { bottleIdOf, bottleIndexOf, sealedBottle } from './bottles';
+import { cupsIn, fillingIndex } from './bottles';
 import { allRecords, byTime, type Log } from './log';
-import type { Bottle, Brand, Drink, Settings, Summary } from './schema';
+import type { Brand, Drink, Settings, Shelf, Summary, SyncLink } from './schema';
 import { dayOf, type Month, monthOf } from './time';
 
 /** A new drink has no `before`; a purged tombstone has no `after`. */
@@ -15,7 +13,11 @@ export interface DrinkChange {
 export interface Change {
   drinks?: readonly DrinkChange[];
   brands?: readonly Brand[];
-  bottles?: readonly Bottle[];
+  droppedBrands?: readonly Brand[];
+  shelf?: Shelf;
+  sync?: SyncLink;
+  /** Also gives up the damaged bytes that were set aside. */
+  dropsDamaged?: boolean;
   settings?: Settings;
   /** Overrules what would follow from the rest. */
   summary?: Partial<Omit<Summary, 'revision'>>;
@@ -45,42 +47,40 @@ function changedMonths(months: Log['months'], change: Change): Log['months'] {
   return { ...months, ...touched };
 }
 
-export function withRecords<Key, Value>(
-  map: ReadonlyMap<Key, Value>,
-  records: readonly Value[] | undefined,
-  keyOf: (record: Value) => Key,
-): ReadonlyMap<Key, Value> {
-  if (!records?.length) return map;
-  const next = new Map(map);
-  for (const record of records) next.set(keyOf(record), record);
+export function changedBrands(
+  brands: Log['brands'],
+  { brands: come = [], droppedBrands: gone = [] }: Change,
+): Log['brands'] {
+  if (come.length === 0 && gone.length === 0) return brands;
+  const next = new Map(brands);
+  for (const { id } of gone) next.delete(id);
+  for (const brand of come) next.set(brand.id, brand);
   return next;
 }
 
-function cupsIn(bottleIndex: number, drinks: readonly (Drink | undefined)[]): number {
-  const id = bottleIdOf(bottleIndex);
-  return drinks.filter((drink) => drink?.bottleId === id && !drink.deleted).length;
-}
+/** The first serial, from `floor` on, that comes after all those given. */
+export const serialAfter = (
+  floor: number,
+  drinks: readonly ({ receiptSerial?: number } | undefined)[],
+): number => drinks.reduce((next, drink) => Math.max(next, (drink?.receiptSerial ?? 0) + 1), floor);
 
-const serialAfter = (floor: number, drinks: readonly (Drink | undefined)[]): number =>
-  drinks.reduce((next, drink) => Math.max(next, (drink?.receiptSerial ?? 0) + 1), floor);
-
-const indexAfter = (floor: number, sealed: readonly Bottle[]): number =>
-  sealed.reduce((next, bottle) => Math.max(next, bottle.index + 1), floor);
-
-function changedSummary(summary: Summary, change: Change, months: Log['months']): Summary {
-  const { drinks = [], bottles = [] } = change;
+function changedSummary({ summary, shelf }: Log, change: Change, months: Log['months']): Summary {
+  const { drinks = [] } = change;
   const gone = drinks.map(({ before }) => before);
   const come = drinks.map(({ after }) => after);
-  const fillingIndex = change.summary?.fillingIndex ?? indexAfter(summary.fillingIndex, bottles);
+  const filling = fillingIndex(change.shelf ?? shelf);
   return {
     onboarded: summary.onboarded,
-    nextReceiptSerial: serialAfter(summary.nextReceiptSerial, come),
-    fillingIndex,
     fillingCount:
-      fillingIndex === summary.fillingIndex
-        ? Math.max(0, summary.fillingCount - cupsIn(fillingIndex, gone) + cupsIn(fillingIndex, come))
-        : cupsIn(fillingIndex, allRecords({ months })),
+      filling === fillingIndex(shelf)
+        ? Math.max(0, summary.fillingCount - cupsIn(filling, gone) + cupsIn(filling, come))
+        : cupsIn(filling, allRecords({ months })),
     ...change.summary,
+    // The counter only ever rises, so no serial is given out twice.
+    nextReceiptSerial: serialAfter(
+      Math.max(summary.nextReceiptSerial, change.summary?.nextReceiptSerial ?? 0),
+      come,
+    ),
     revision: summary.revision + 1,
   };
 }
@@ -89,38 +89,11 @@ function changedSummary(summary: Summary, change: Change, months: Log['months'])
 export function applyChange(log: Log, change: Change): Log {
   const months = changedMonths(log.months, change);
   return {
-    ...log,
     months,
-    brands: withRecords(log.brands, change.brands, (brand) => brand.id),
-    bottles: withRecords(log.bottles, change.bottles, (bottle) => bottle.index),
+    brands: changedBrands(log.brands, change),
+    shelf: change.shelf ?? log.shelf,
     settings: change.settings ?? log.settings,
-    summary: changedSummary(log.summary, change, months),
+    sync: change.sync ?? log.sync,
+    summary: changedSummary(log, change, months),
   };
-}
-
-/**
- * What brings the summary and the shelf into line with the drinks, after part of the log was damaged.
- * Nothing, if they agree. It needs the whole history.
- */
-export function planRebuild(log: Log, now: number): Change | undefined {
-  const { summary } = log;
-  const drinks = allRecords(log);
-  let fillingIndex = indexAfter(summary.fillingIndex, [...log.bottles.values()]);
-  for (const drink of drinks) {
-    if (!drink.deleted) fillingIndex = Math.max(fillingIndex, bottleIndexOf(drink.bottleId));
-  }
-  if (cupsIn(fillingIndex, drinks) >= BOTTLE_CAPACITY) fillingIndex++;
-
-  const bottles: Bottle[] = [];
-  for (let index = 1; index < fillingIndex; index++) {
-    if (!log.bottles.has(index)) bottles.push(sealedBottle(index, now));
-  }
-  const fillingCount = cupsIn(fillingIndex, drinks);
-  const nextReceiptSerial = serialAfter(summary.nextReceiptSerial, drinks);
-  const agrees =
-    bottles.length === 0 &&
-    fillingIndex === summary.fillingIndex &&
-    fillingCount === summary.fillingCount &&
-    nextReceiptSerial === summary.nextReceiptSerial;
-  return agrees ? undefined : { bottles, summary: { fillingIndex, fillingCount, nextReceiptSerial } };
 }

@@ -1,8 +1,34 @@
-export type FaultCode = 'drinkGone' | 'newerFormat' | 'historyUnreadable' | 'busyElsewhere' | 'noProducts';
+export type FaultCode =
+  | 'drinkGone'
+  | 'newerFormat'
+  | 'historyUnreadable'
+  | 'busyElsewhere'
+  | 'noProducts'
+  | 'csvEmpty'
+  | 'csvNotUtf8'
+  | 'csvNoHeader'
+  | 'csvRepeatedHeader'
+  | 'csvOpenQuote'
+  | 'csvAmbiguousDates'
+  | 'csvMixedDates'
+  | 'csvTooManyRows'
+  | 'csvTooLarge';
+
+interface FaultDetails {
+  text: string;
+  row: number;
+  otherRow: number;
+}
 
 /** A failure that the app can put in its own words: each code has a text under `fault` in the locale. */
 export class Fault extends Error {
-  constructor(readonly code: FaultCode) {
+  readonly details: FaultDetails;
+
+  constructor(
+    readonly code: FaultCode,
+    details?: Partial<FaultDetails>,
+  ) {
     super(code);
+    this.details = { text: '', row: 0, otherRow: 0, ...details };
   }
 }

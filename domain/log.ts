@@ -1,7 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { monthsBetween } from './calendar';
-import { type Bottle, type Brand, DEFAULT_SETTINGS, type Drink, type Settings, type Summary } from './schema';
+import {
+  type Brand,
+  DEFAULT_SETTINGS,
+  type Drink,
+  type Settings,
+  type Shelf,
+  type Summary,
+  type SyncLink,
+} from './schema';
 import { type Day, dayOf, dayStart, type Month, wallTime } from './time';
 
 /** The user's records, as far as they have been read from disk. A change makes a new one. */
@@ -9,18 +17,19 @@ export interface Log {
   /** Each month that has been read: its drinks and tombstones, oldest first. */
   readonly months: Readonly<Record<Month, readonly Drink[]>>;
   readonly brands: ReadonlyMap<string, Brand>;
-  /** The sealed bottles, by index. The summary names the filling one. */
-  readonly bottles: ReadonlyMap<number, Bottle>;
+  readonly shelf: Shelf;
   readonly settings: Settings;
   readonly summary: Summary;
+  readonly sync: SyncLink;
 }
 
 export const EMPTY_LOG: Log = {
   months: {},
   brands: new Map(),
-  bottles: new Map(),
+  shelf: { generation: 0, sealedAt: [] },
   settings: DEFAULT_SETTINGS,
-  summary: { revision: 0, onboarded: false, nextReceiptSerial: 1, fillingIndex: 1, fillingCount: 0 },
+  summary: { revision: 0, onboarded: false, nextReceiptSerial: 1, fillingCount: 0 },
+  sync: { isEnabled: false, wasLinked: false, needsRepair: false },
 };
 
 export const byTime = (a: Drink, b: Drink): number =>
@@ -72,3 +81,27 @@ export const drinkById = (log: Pick<Log, 'months'>, id: string): Drink | undefin
 
 /** Every drink and tombstone that has been read, in no set order. */
 export const allRecords = ({ months }: Pick<Log, 'months'>): Drink[] => Object.values(months).flat();
+
+/**
+ * Works something out for each month's records, the newest month first, and keeps it for as long as the
+ * month is unchanged. So whatever spans the whole history redoes one month after a save.
+ */
+export function perMonth<Result>(
+  work: (records: readonly Drink[]) => Result,
+): (log: Pick<Log, 'months'>) => Result[] {
+  const ofMonth = new WeakMap<readonly Drink[], Result>();
+  const ofLog = new WeakMap<Log['months'], Result[]>();
+  return ({ months }) => {
+    const results =
+      ofLog.get(months) ??
+      Object.entries(months)
+        .sort(([a], [b]) => (a < b ? 1 : -1))
+        .map(([, records]) => {
+          const result = ofMonth.get(records) ?? work(records);
+          ofMonth.set(records, result);
+          return result;
+        });
+    ofLog.set(months, results);
+    return results;
+  };
+}

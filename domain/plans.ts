@@ -1,13 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-import { BOTTLE_CAPACITY, TOMBSTONE_DAYS } from '@/constants/limits';
-
-import { bottleIdOf, sealedBottle } from './bottles';
+import { bottleFiller } from './bottles';
 import { brandIdOf, brandNamed } from './brands';
-import type { Change } from './change';
+import { type Change, serialAfter } from './change';
 import { Fault } from './fault';
-import { allRecords, drinkById, type Log } from './log';
-import type { Bottle, Brand, Drink, DrinkInput, Settings } from './schema';
+import { drinkById, type Log } from './log';
+import type { Brand, Drink, DrinkInput, Settings } from './schema';
 import { tidyName } from './text';
 
 /** Later than the last change even if the clock was set back, so that an edit beats what it edited. */
@@ -36,50 +32,51 @@ export interface NewDrink extends DrinkInput {
   receiptSerial?: number;
 }
 
-/** Gives each drink its serial, its brand and its place in the filling bottle, sealing bottles as they fill. */
-export function planAdd(log: Log, inputs: readonly NewDrink[], now: number): Change {
+/**
+ * Gives each drink its serial, its brand and its place in the filling bottle. A drink that comes back takes
+ * the place of its tombstone, which `tombstones` holds by id.
+ */
+export function planAdd(
+  log: Log,
+  inputs: readonly NewDrink[],
+  now: number,
+  tombstones?: ReadonlyMap<string, Drink>,
+): Change {
   const { made, withBrandId } = brandFinder(log, now);
-  const bottles: Bottle[] = [];
-  let { fillingIndex, fillingCount } = log.summary;
-  let serial = inputs.reduce(
-    (next, input) => Math.max(next, (input.receiptSerial ?? 0) + 1),
-    log.summary.nextReceiptSerial,
-  );
+  const bottles = bottleFiller(log.shelf, log.summary.fillingCount, now);
+  let serial = serialAfter(log.summary.nextReceiptSerial, inputs);
 
   const drinks = inputs.map((input) => {
+    const before = tombstones?.get(input.id);
     const after: Drink = {
       ...withBrandId(input),
       stickerState: input.stickerState ?? 'none',
       receiptSerial: input.receiptSerial ?? serial++,
-      bottleId: bottleIdOf(fillingIndex),
+      bottleId: bottles.pour(),
       createdAt: now,
-      updatedAt: now,
+      updatedAt: before ? nextUpdatedAt(before, now) : now,
       deleted: false,
     };
-    if (++fillingCount >= BOTTLE_CAPACITY) {
-      bottles.push(sealedBottle(fillingIndex++, now));
-      fillingCount = 0;
-    }
-    return { after };
+    return { before, after };
   });
-  return { drinks, brands: [...made.values()], bottles };
+  return { drinks, brands: [...made.values()], shelf: bottles.changedShelf() };
 }
 
-/** A drink with some fields changed by this device. */
-export const revised = (drink: Drink, fields: Partial<Drink>, now: number): Drink => ({
+/** A drink with some fields changed by the app itself: a sticker made, or a clash mended. */
+export const maintained = (drink: Drink, fields: Partial<Drink>): Drink => ({
   ...drink,
   ...fields,
-  updatedAt: nextUpdatedAt(drink, now),
+  upkeep: (drink.upkeep ?? 0) + 1,
+  inCloud: undefined,
 });
 
 export function planEdit(log: Log, id: string, input: DrinkInput, now: number): Change {
   const before = drinkById(log, id);
   if (!before) throw new Fault('drinkGone');
   const { made, withBrandId } = brandFinder(log, now);
-  return {
-    drinks: [{ before, after: revised(before, withBrandId(input), now) }],
-    brands: [...made.values()],
-  };
+  const stamp = { updatedAt: nextUpdatedAt(before, now), upkeep: undefined, inCloud: undefined };
+  const after = { ...before, ...withBrandId(input), ...stamp };
+  return { drinks: [{ before, after }], brands: [...made.values()] };
 }
 
 /** What stays of a deleted drink: enough to find and order it, and nothing of what it was. */
@@ -104,18 +101,11 @@ export function planDelete(log: Log, id: string, now: number): Change | undefine
   return before && { drinks: [{ before, after: tombstoneOf(before, now) }] };
 }
 
-/** Drops the tombstones that have had their time. */
-export function planPurge(log: Log, now: number): Change | undefined {
-  const cutoff = now - TOMBSTONE_DAYS * millisecondsInDay;
-  const expired = allRecords(log).filter((drink) => drink.deleted && drink.updatedAt < cutoff);
-  return expired.length > 0 ? { drinks: expired.map((before) => ({ before })) } : undefined;
-}
-
-export type SettingsPatch = Partial<Omit<Settings, 'updatedAt'>>;
+export type SettingsPatch = Partial<Omit<Settings, 'updatedAt' | 'inCloud'>>;
 
 /** Values that are already set change nothing, so defaults accepted as they are stay the oldest. */
 export function planSettings({ settings }: Log, patch: SettingsPatch, now: number): Change | undefined {
   const names = Object.keys(patch) as (keyof SettingsPatch)[];
   if (names.every((name) => patch[name] === settings[name])) return undefined;
-  return { settings: { ...settings, ...patch, updatedAt: nextUpdatedAt(settings, now) } };
+  return { settings: { ...settings, ...patch, updatedAt: nextUpdatedAt(settings, now), inCloud: undefined } };
 }

@@ -33,6 +33,19 @@ export interface DraftReading {
 export const isTooFarAhead = (instant: number, now: number): boolean =>
   instant > now + FUTURE_GRACE_MINUTES * millisecondsInMinute;
 
+/** A text field as it is stored. An empty one has no value. */
+export function readText(
+  field: keyof typeof TEXT_LIMITS,
+  typed: string,
+): { value?: string; fault?: FieldFault } {
+  if (typed === '') return {};
+  const value = field === 'note' || field === 'address' ? typed.trim() : tidyName(typed);
+  const max = TEXT_LIMITS[field];
+  return value.length > max && characterCount(value) > max
+    ? { fault: { code: 'tooLong', max } }
+    : { value: value || undefined };
+}
+
 function readMoment(draft: Draft, { now, zone, keptInstant }: ReadContext, faults: DraftFaults) {
   const minute = readClock(draft.time);
   if (!isDay(draft.day) || draft.day < EARLIEST_DAY) faults.day = { code: 'date' };
@@ -52,10 +65,9 @@ export function readDraft(draft: Draft, context: ReadContext): DraftReading {
   const { separators } = context;
   const faults: DraftFaults = {};
   const text = (field: keyof typeof TEXT_LIMITS): string | undefined => {
-    const value = field === 'note' || field === 'address' ? draft[field].trim() : tidyName(draft[field]);
-    if (characterCount(value) > TEXT_LIMITS[field])
-      faults[field] = { code: 'tooLong', max: TEXT_LIMITS[field] };
-    return value || undefined;
+    const { value, fault } = readText(field, draft[field]);
+    if (fault) faults[field] = fault;
+    return value;
   };
 
   const size = readSize(draft, separators);

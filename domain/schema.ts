@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { BOTTLE_CAPACITY, type Range, RANGES } from '@/constants/limits';
+import { type Range, RANGES } from '@/constants/limits';
 import { DRINK_TYPES } from '@/constants/presets';
 
 import { PICTURE_PATH } from './pictures';
@@ -12,7 +12,7 @@ export function numberIn({ min, max, decimals }: Range): v.GenericSchema<number>
   );
 }
 
-const wholeFrom = (min: number, max = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> =>
+export const wholeFrom = (min: number, max = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> =>
   numberIn({ min, max, decimals: 0 });
 
 /** Milliseconds since 1970, up to the year 9999. */
@@ -20,6 +20,8 @@ export const InstantSchema = wholeFrom(0, 253_402_000_000_000);
 const currency = v.pipe(v.string(), v.length(3));
 const optionalText = v.optional(v.string());
 const picturePath = v.optional(v.pipe(v.string(), v.regex(PICTURE_PATH)));
+/** iCloud holds this very version. Every change clears it, so the records without it are the queue. */
+const inCloud = v.optional(v.literal(true));
 
 /** What is in the cup and what it cost: the part of a drink that one tap repeats. */
 const cup = {
@@ -54,7 +56,10 @@ export const DrinkSchema = v.object({
   bottleId: v.string(),
   createdAt: InstantSchema,
   updatedAt: InstantSchema,
+  /** Counts the app's own changes since `updatedAt`, so that any later change by the user outranks them. */
+  upkeep: v.optional(wholeFrom(1)),
   deleted: v.boolean(),
+  inCloud,
   /** Sync has brought the record to this device, and not yet its pictures. */
   awaitsPictures: v.optional(v.literal(true)),
 });
@@ -66,12 +71,27 @@ export const BrandSchema = v.object({
   createdAt: InstantSchema,
 });
 
-export const BottleSchema = v.object({
-  id: v.string(),
-  index: wholeFrom(1),
-  capacity: v.literal(BOTTLE_CAPACITY),
-  state: v.picklist(['filling', 'sealed']),
-  sealedAt: v.optional(InstantSchema),
+/** All the bottles: `bottleAt` gives each one. The one after the last sealed is filling. */
+export const ShelfSchema = v.object({
+  /** Counts the times that all data was deleted. A shelf of a later generation replaces an earlier one. */
+  generation: wholeFrom(0),
+  /** When each bottle was sealed, from #1 on. */
+  sealedAt: v.array(InstantSchema),
+  inCloud,
+});
+
+/** Where this device stands with iCloud. */
+export const SyncLinkSchema = v.object({
+  isEnabled: v.boolean(),
+  /** Once true, iCloud may hold this device's drinks, so no tombstone goes until it has been sent. */
+  wasLinked: v.boolean(),
+  account: optionalText,
+  /** How far the changes have been pulled. */
+  token: optionalText,
+  /** Records have come in that may clash with this device's. */
+  needsRepair: v.boolean(),
+  /** Why sync turned itself off. */
+  pausedFor: v.optional(v.picklist(['accountChanged', 'cloudEmptied'])),
 });
 
 export const RECEIPT_STYLES = ['classic', 'diner', 'typewriter'] as const;
@@ -89,6 +109,7 @@ export const SettingsSchema = v.object({
   bottleStyle: v.picklist(BOTTLE_STYLES),
   /** 0 while they are the defaults, so that a new device never overrules a choice. */
   updatedAt: InstantSchema,
+  inCloud,
 });
 
 /** What a save and Today need of the whole history. It is written with each save and can be rebuilt. */
@@ -97,21 +118,23 @@ export const SummarySchema = v.object({
   revision: wholeFrom(0),
   onboarded: v.boolean(),
   nextReceiptSerial: wholeFrom(1),
-  fillingIndex: wholeFrom(1),
   fillingCount: wholeFrom(0),
 });
 
 export type Usual = v.InferOutput<typeof UsualSchema>;
 export type Drink = v.InferOutput<typeof DrinkSchema>;
 export type Brand = v.InferOutput<typeof BrandSchema>;
-export type Bottle = v.InferOutput<typeof BottleSchema>;
+export type Shelf = v.InferOutput<typeof ShelfSchema>;
+export type SyncLink = v.InferOutput<typeof SyncLinkSchema>;
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Summary = v.InferOutput<typeof SummarySchema>;
+
+export type PhotoFields = Pick<Drink, 'photoPath' | 'stickerPath' | 'stickerState' | 'awaitsPictures'>;
 
 /** What the user says about a drink. Saving adds the rest. */
 export type DrinkInput = Usual &
   Pick<Drink, 'consumedAt' | 'utcOffset' | 'placeName' | 'address' | 'lat' | 'lng' | 'note'> &
-  Partial<Pick<Drink, 'photoPath' | 'stickerPath' | 'stickerState'>>;
+  Partial<PhotoFields>;
 
 /** A log without stored settings takes the device's currency in place of this one. */
 export const DEFAULT_SETTINGS: Settings = {

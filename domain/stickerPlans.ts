@@ -2,22 +2,21 @@ import type { Change } from './change';
 import { stickersNewestFirst } from './collection';
 import { drinkById, drinksNewestFirst, type Log } from './log';
 import { hasSticker } from './pictures';
-import { revised } from './plans';
-import type { Drink } from './schema';
+import { maintained } from './plans';
+import type { Drink, PhotoFields } from './schema';
 
-export type PhotoFields = Pick<Drink, 'photoPath' | 'stickerPath' | 'stickerState'>;
-
-export const NO_PHOTO: PhotoFields = { photoPath: undefined, stickerPath: undefined, stickerState: 'none' };
+export const NO_PHOTO: PhotoFields = {
+  photoPath: undefined,
+  stickerPath: undefined,
+  stickerState: 'none',
+  awaitsPictures: undefined,
+};
 
 /** A new photo waits for its sticker or, past the limit, stays plain. With a limit it needs the whole history. */
 export function newPhotoFields(log: Log, drinkId: string, photoPath: string, limit: number): PhotoFields {
   const others = stickersNewestFirst(log).filter((drink) => drink.id !== drinkId);
-  return { photoPath, stickerPath: undefined, stickerState: others.length < limit ? 'pending' : 'none' };
+  return { ...NO_PHOTO, photoPath, stickerState: others.length < limit ? 'pending' : 'none' };
 }
-
-// The app's own changes move `updatedAt` by the least step, so that whatever the user did meanwhile on
-// another device wins over them.
-const LEAST_STEP = 0;
 
 /** Nothing, if the drink has been deleted or has another photo by now. */
 export function planSticker(
@@ -27,7 +26,7 @@ export function planSticker(
 ): Change | undefined {
   const before = drinkById(log, job.id);
   if (before?.stickerState !== 'pending' || before.photoPath !== job.photoPath) return undefined;
-  return { drinks: [{ before, after: revised(before, sticker, LEAST_STEP) }] };
+  return { drinks: [{ before, after: maintained(before, sticker) }] };
 }
 
 /** With Pro, the photos that the free limit left plain become stickers. */
@@ -35,7 +34,7 @@ export function planStickersForPlainPhotos(log: Log): Change | undefined {
   const plain = [...drinksNewestFirst(log)].filter((drink) => drink.photoPath && !hasSticker(drink));
   const drinks = plain.map((before) => ({
     before,
-    after: revised(before, { stickerState: 'pending' }, LEAST_STEP),
+    after: maintained(before, { stickerState: 'pending' }),
   }));
   return drinks.length > 0 ? { drinks } : undefined;
 }

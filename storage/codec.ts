@@ -1,28 +1,28 @@
 import type * as v from 'valibot';
 
-import { type Change, monthsTouched, withRecords } from '@/domain/change';
+import { type Change, changedBrands, monthsTouched } from '@/domain/change';
 import { decodeList, decodeOne } from '@/domain/json';
 import type { Log } from '@/domain/log';
 import {
-  type Bottle,
-  BottleSchema,
   type Brand,
   BrandSchema,
   DrinkSchema,
   SettingsSchema,
+  ShelfSchema,
   SummarySchema,
+  SyncLinkSchema,
 } from '@/domain/schema';
 
 import {
-  bottleKey,
-  BOTTLES,
   brandKey,
   BRANDS,
   DRINKS,
   FORMAT_KEY,
   monthKey,
   SETTINGS_KEY,
+  SHELF_KEY,
   SUMMARY_KEY,
+  SYNC_KEY,
 } from './keys';
 import { FORMAT } from './migrations';
 import type { Entry } from './types';
@@ -43,8 +43,7 @@ export function decodeInto(
   const damage: Damage[] = [];
   const months = { ...log.months };
   const brands: Brand[] = [];
-  const bottles: Bottle[] = [];
-  let { settings, summary } = log;
+  let { settings, shelf, summary, sync } = log;
 
   keys.forEach((key, position) => {
     const bytes = texts[position];
@@ -63,19 +62,14 @@ export function decodeInto(
 
     if (key.startsWith(DRINKS)) months[key.slice(DRINKS.length)] = list(DrinkSchema);
     else if (key.startsWith(BRANDS)) brands.push(...list(BrandSchema));
-    else if (key.startsWith(BOTTLES)) bottles.push(...[one(BottleSchema) ?? []].flat());
+    else if (key === SHELF_KEY) shelf = one(ShelfSchema) ?? shelf;
+    else if (key === SYNC_KEY) sync = one(SyncLinkSchema) ?? sync;
     else if (key === SETTINGS_KEY) settings = one(SettingsSchema) ?? settings;
     else if (key === SUMMARY_KEY) summary = one(SummarySchema) ?? summary;
   });
 
   return {
-    log: {
-      months,
-      brands: withRecords(log.brands, brands, (brand) => brand.id),
-      bottles: withRecords(log.bottles, bottles, (bottle) => bottle.index),
-      settings,
-      summary,
-    },
+    log: { months, brands: changedBrands(log.brands, { brands }), shelf, settings, summary, sync },
     damage,
   };
 }
@@ -83,7 +77,9 @@ export function decodeInto(
 /** The entries that put a change on disk, given the log with the change made. */
 export function encodeChange(log: Log, change: Change): Map<string, string> {
   const entry = (key: string, value: unknown): Entry => [key, JSON.stringify(value)];
-  const brandKeys = new Set(change.brands?.map((brand) => brandKey(brand.id)));
+  const brandKeys = new Set(
+    [...(change.brands ?? []), ...(change.droppedBrands ?? [])].map((brand) => brandKey(brand.id)),
+  );
   const brandsUnder = (key: string): Brand[] =>
     [...log.brands.values()].filter(({ id }) => brandKey(id) === key);
   return new Map([
@@ -93,6 +89,7 @@ export function encodeChange(log: Log, change: Change): Map<string, string> {
     entry(SETTINGS_KEY, log.settings),
     ...monthsTouched(change).map((month) => entry(monthKey(month), log.months[month])),
     ...Array.from(brandKeys, (key) => entry(key, brandsUnder(key))),
-    ...(change.bottles ?? []).map((bottle) => entry(bottleKey(bottle.index), bottle)),
+    ...(change.shelf ? [entry(SHELF_KEY, log.shelf)] : []),
+    ...(change.sync ? [entry(SYNC_KEY, log.sync)] : []),
   ]);
 }

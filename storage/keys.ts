@@ -3,14 +3,14 @@ import type { Month } from '@/domain/time';
 export const FORMAT_KEY = 'format';
 export const SUMMARY_KEY = 'summary';
 export const SETTINGS_KEY = 'settings';
+export const SHELF_KEY = 'shelf';
+export const SYNC_KEY = 'sync';
 
 export const DRINKS = 'drinks/';
 export const BRANDS = 'brands/';
-export const BOTTLES = 'bottles/';
 export const DAMAGED = 'damaged/';
 
 export const monthKey = (month: Month): string => DRINKS + month;
-export const bottleKey = (index: number): string => BOTTLES + index;
 
 /** Brands are spread over sixteen keys by the first digit of the id, so a new one rewrites few others. */
 export const brandKey = (id: string): string => BRANDS + id.charAt(0);

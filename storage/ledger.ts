@@ -1,14 +1,15 @@
-import { type Change, monthsTouched, planRebuild } from '@/domain/change';
+import { type Change, monthsTouched } from '@/domain/change';
 import { Fault } from '@/domain/fault';
 import type { Log } from '@/domain/log';
 import type { Month } from '@/domain/time';
+import { planRebuild } from '@/domain/upkeep';
 
 import { monthKey } from './keys';
 import { LogFile, type LogSource } from './logFile';
 
 export interface LedgerState {
   log: Log;
-  /** True once every month and bottle is in `log`. */
+  /** True once every month is in `log`. */
   hasHistory: boolean;
   damagedKeys: readonly string[];
 }
@@ -21,7 +22,6 @@ export interface LedgerOptions extends LogSource {
 export type Plan = (log: Log, now: number) => Change | undefined;
 
 const MONTHS_PER_READ = 6;
-const BOTTLES_PER_READ = 100;
 const MOST_ATTEMPTS = 20;
 
 /** The one way in and out of the log. Reads and writes take turns, so each sees all that came before. */
@@ -52,12 +52,8 @@ export class Ledger {
   private async load(months: Month[]): Promise<void> {
     const file = await LogFile.open(this.options, months);
     if (this.hasHistory || file.needsRebuild) await readAll(file);
-    if (file.needsRebuild) {
-      const rebuild = planRebuild(file.log, this.options.now());
-      if (!(await file.write({ ...rebuild, summary: { ...rebuild?.summary, onboarded: true } }))) {
-        return this.load(months);
-      }
-    }
+    if (file.needsRebuild && !(await file.write(planRebuild(file.log, this.options.now()))))
+      return this.load(months);
     this.file = file;
   }
 
@@ -97,13 +93,10 @@ export class Ledger {
    * turn. A month that cannot be read holds up none of the others; the promise rejects at the end.
    */
   async readHistorySlowly(pause: () => Promise<void>): Promise<void> {
-    const { months, bottles } = await this.inTurn(() => this.opened.unreadKeys());
-    const parts = months.map((key) => [key]);
-    while (bottles.length > 0) parts.push(bottles.splice(0, BOTTLES_PER_READ));
-    for (const part of parts) {
+    for (const key of await this.inTurn(() => this.opened.unreadMonths())) {
       await pause();
       if (this.hasHistory) return;
-      await this.inTurn(() => this.opened.read(part)).catch(() => undefined);
+      await this.inTurn(() => this.opened.read([key])).catch(() => undefined);
     }
     await this.readHistory();
   }
@@ -137,8 +130,7 @@ export class Ledger {
 }
 
 async function readAll(file: LogFile): Promise<void> {
-  const { months, bottles } = await file.unreadKeys();
+  const months = await file.unreadMonths();
   // In parts, so that the screen is never held for long.
   while (months.length > 0) await file.read(months.splice(0, MONTHS_PER_READ));
-  await file.read(bottles);
 }

@@ -5,7 +5,6 @@ import type { Month } from '@/domain/time';
 
 import { type Damage, decodeInto, encodeChange } from './codec';
 import {
-  BOTTLES,
   BRAND_KEYS,
   DAMAGED,
   damagedKey,
@@ -13,10 +12,12 @@ import {
   FORMAT_KEY,
   monthKey,
   SETTINGS_KEY,
+  SHELF_KEY,
   SUMMARY_KEY,
+  SYNC_KEY,
 } from './keys';
 import { FORMAT, migrate } from './migrations';
-import type { Disk } from './types';
+import type { Disk, Entry } from './types';
 
 export interface LogSource {
   disk: Disk;
@@ -29,7 +30,7 @@ export class LogFile {
   log: Log = EMPTY_LOG;
   /** The keys that hold damaged bytes, or will with the next write. */
   damagedKeys: readonly string[] = [];
-  /** Set when the summary was lost, until it has been rebuilt from the drinks. */
+  /** Set when the summary or the shelf was lost, and has to be rebuilt from the drinks. */
   needsRebuild = false;
 
   private summaryText: string | undefined;
@@ -45,7 +46,7 @@ export class LogFile {
   /** Reads what Today needs, with the months given. A failed read throws: it is never an empty log. */
   static async open(source: LogSource, months: Month[]): Promise<LogFile> {
     const { disk, now, deviceCurrency } = source;
-    const keys = [SUMMARY_KEY, SETTINGS_KEY, ...BRAND_KEYS, ...months.map(monthKey)];
+    const keys = [SUMMARY_KEY, SETTINGS_KEY, SHELF_KEY, SYNC_KEY, ...BRAND_KEYS, ...months.map(monthKey)];
     const [format, ...texts] = await disk.read([FORMAT_KEY, ...keys]);
     const isVersion = format !== undefined && /^[1-9]\d*$/.test(format);
     if (isVersion && Number(format) !== FORMAT) {
@@ -61,7 +62,8 @@ export class LogFile {
     }
     if (format !== undefined && !isVersion) file.setAside({ key: FORMAT_KEY, bytes: format, salvage: '' });
     // Every write counts a revision, so none with other keys about means that the summary was lost.
-    file.needsRebuild = file.log.summary.revision === 0 && (await disk.keys()).length > 0;
+    const lostSummary = file.log.summary.revision === 0 && (await disk.keys()).length > 0;
+    file.needsRebuild = lostSummary || file.rescues.has(SHELF_KEY);
     return file;
   }
 
@@ -91,14 +93,17 @@ export class LogFile {
     return unread.length > 0;
   }
 
-  /** The stored months, newest first, and bottles that have not been read. */
-  async unreadKeys(): Promise<{ months: string[]; bottles: string[] }> {
+  /** The keys of the stored months that have not been read, newest first. */
+  async unreadMonths(): Promise<string[]> {
     const stored = await this.disk.keys();
     const under = (prefix: string): string[] =>
       stored.filter((key) => key.startsWith(prefix) && !this.keysRead.has(key));
     const unknown = under(DAMAGED).filter((key) => !this.damagedKeys.includes(key));
-    if (unknown.length > 0) this.damagedKeys = [...this.damagedKeys, ...unknown];
-    return { months: under(DRINKS).sort().reverse(), bottles: under(BOTTLES) };
+    // One that has been given up is still listed, but empty.
+    const texts = unknown.length > 0 ? await this.disk.read(unknown) : [];
+    const held = unknown.filter((_, index) => texts[index] !== undefined);
+    if (held.length > 0) this.damagedKeys = [...this.damagedKeys, ...held];
+    return under(DRINKS).sort().reverse();
   }
 
   async damagedBytes(): Promise<Record<string, string | undefined>> {
@@ -111,11 +116,13 @@ export class LogFile {
   /** One transaction. Memory changes only once it is on disk. Gives false if another tab wrote first. */
   async write(change: Change): Promise<boolean> {
     const log = applyChange(this.log, change);
-    const entries = new Map([...this.rescues, ...encodeChange(log, change)]);
+    const dropped = change.dropsDamaged ? this.damagedKeys.map((key): Entry => [key, '']) : [];
+    const entries = new Map([...this.rescues, ...dropped, ...encodeChange(log, change)]);
     if (!(await this.disk.write([...entries], { key: SUMMARY_KEY, value: this.summaryText }))) return false;
     this.log = log;
     this.summaryText = entries.get(SUMMARY_KEY);
     this.rescues.clear();
+    if (change.dropsDamaged) this.damagedKeys = [];
     for (const key of entries.keys()) if (!key.startsWith(DAMAGED)) this.keysRead.add(key);
     return true;
   }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** What the user was doing, or the app was doing for them, when something failed. */
-export type Attempt = 'save' | 'delete' | 'read' | 'share' | 'store' | 'buy';
+export type Attempt = 'save' | 'delete' | 'read' | 'share' | 'import' | 'store' | 'buy';
 
 export interface Problem {
   attempt: Attempt;

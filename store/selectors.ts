@@ -5,10 +5,11 @@ import { brandNameOf } from '@/domain/brands';
 import { monthsBetween, shiftDay } from '@/domain/calendar';
 import { drinkById, drinksOnDays, type Log } from '@/domain/log';
 import type { Drink, Settings } from '@/domain/schema';
-import type { Day } from '@/domain/time';
+import type { Day, Month } from '@/domain/time';
 
 import { ledger, useLog } from './log';
-import { attempt } from './notices';
+
+const NO_DRINKS: readonly Drink[] = [];
 
 export const useSettings = (): Settings => useLog(({ log }) => log.settings);
 export const useDailyLimit = (): number => useLog(({ log }) => log.settings.dailyLimitMg);
@@ -16,19 +17,41 @@ export const useDailyLimit = (): number => useLog(({ log }) => log.settings.dail
 export const useBrandName = (drink: Drink): string | undefined =>
   useLog(({ log }) => brandNameOf(log.brands, drink));
 
+export interface HistoryState {
+  isRead: boolean;
+  error?: unknown;
+  retry: () => void;
+}
+
+/** Has the ledger read some months, or without any all of them, and says how that stands. */
+function useReading(isRead: boolean, months?: Month[]): HistoryState {
+  const [failure, setFailure] = useState<{ months?: Month[]; error: unknown }>();
+  const hasFailed = !isRead && failure !== undefined && failure.months === months;
+  useEffect(() => {
+    if (isRead || hasFailed) return;
+    (months ? ledger.readMonths(months) : ledger.readHistory()).catch((error: unknown) =>
+      setFailure({ months, error }),
+    );
+  }, [isRead, hasFailed, months]);
+  return { isRead, error: hasFailed ? failure.error : undefined, retry: () => setFailure(undefined) };
+}
+
+/** For screens that show the whole history. It hurries the reading, which otherwise takes its time. */
+export const useHistory = (): HistoryState => useReading(useLog(({ hasHistory }) => hasHistory));
+
 /** The months that hold some days, read from disk first if they have not been. */
-export function useMonthsOf(first: Day, last: Day): { months: Log['months']; isRead: boolean } {
+export function useMonthsOf(first: Day, last: Day): { months: Log['months']; reading: HistoryState } {
   const wanted = useMemo(() => monthsBetween(first, last), [first, last]);
-  const months = useLog(
-    useShallow(({ log }): Log['months'] =>
-      Object.fromEntries(wanted.flatMap((month) => (log.months[month] ? [[month, log.months[month]]] : []))),
+  const found = useLog(
+    useShallow(({ log, hasHistory }) =>
+      wanted.map((month) => log.months[month] ?? (hasHistory ? NO_DRINKS : undefined)),
     ),
   );
-  const isRead = useLog(({ log, hasHistory }) => hasHistory || wanted.every((month) => month in log.months));
-  useEffect(() => {
-    if (!isRead) void attempt('read', () => ledger.readMonths(wanted));
-  }, [isRead, wanted]);
-  return { months, isRead };
+  const months = useMemo(
+    () => Object.fromEntries(wanted.map((month, index) => [month, found[index] ?? NO_DRINKS])),
+    [wanted, found],
+  );
+  return { months, reading: useReading(!found.includes(undefined), wanted) };
 }
 
 export function useDrinksOnDays(first: Day, last: Day = first): Drink[] {
@@ -42,20 +65,9 @@ export function useDosesAround(day: Day): Drink[] {
   return useDrinksOnDays(first, last);
 }
 
-export type HistoryState = { isRead: boolean; error?: unknown; retry: () => void };
-
-/** For screens that show the whole history: hurries its reading, and says how that stands. */
-export function useHistory(isWanted = true): HistoryState {
-  const isRead = useLog(({ hasHistory }) => hasHistory);
-  const [error, setError] = useState<unknown>();
-  useEffect(() => {
-    if (isWanted && !isRead && error === undefined) ledger.readHistory().catch(setError);
-  }, [isWanted, isRead, error]);
-  return { isRead, error: isRead ? undefined : error, retry: () => setError(undefined) };
-}
-
 export function useDrink(id: string): { drink?: Drink; history: HistoryState } {
   const months = useLog(({ log }) => log.months);
   const drink = useMemo(() => drinkById({ months }, id), [months, id]);
-  return { drink, history: useHistory(!drink) };
+  const hasHistory = useLog((state) => state.hasHistory);
+  return { drink, history: useReading(hasHistory || drink !== undefined) };
 }

@@ -1,9 +1,8 @@
 import { create } from 'zustand';
 
 import { monthsBetween, shiftDay } from '@/domain/calendar';
-import { planRebuild } from '@/domain/change';
-import { planPurge } from '@/domain/plans';
 import type { Day, Month } from '@/domain/time';
+import { planPurge, planRecount } from '@/domain/upkeep';
 import { RECENT_DAYS } from '@/domain/usuals';
 import { watchForeground } from '@/services/foreground';
 import { whenIdle } from '@/services/idle';
@@ -50,7 +49,7 @@ const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve
 async function readAndTidyHistory(): Promise<void> {
   if (!(await attempt('read', () => ledger.readHistorySlowly(breathe)))) return;
   await attempt('save', async () => {
-    await commit(planRebuild, WHOLE_HISTORY);
+    await commit(planRecount, WHOLE_HISTORY);
     await commit(planPurge, WHOLE_HISTORY);
   });
   await makePendingStickers();

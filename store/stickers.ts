@@ -1,6 +1,6 @@
 import { stickersNewestFirst } from '@/domain/collection';
-import type { Drink } from '@/domain/schema';
-import { type PhotoFields, planSticker } from '@/domain/stickerPlans';
+import type { Drink, PhotoFields } from '@/domain/schema';
+import { planSticker } from '@/domain/stickerPlans';
 import { cutOut } from '@/services/cutOut';
 import { pictureFiles } from '@/services/pictureFiles';
 
@@ -41,7 +41,8 @@ async function makeSticker(job: Drink): Promise<void> {
   if (isKept && sticker.stickerState === 'fallback') showNotice({ news: 'stickerFallback' });
 }
 
-const isWaiting = (drink: Drink | undefined): boolean => drink?.stickerState === 'pending';
+const isWaiting = (drink: Drink | undefined): boolean =>
+  drink?.stickerState === 'pending' && !drink.awaitsPictures;
 
 let isWorking = false;
 

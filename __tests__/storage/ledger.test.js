@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { bottleIndexOf } from '@/domain/bottles';
+import { bottleIndexOf, fillingIndex } from '@/domain/bottles';
 import { brandNameOf } from '@/domain/brands';
 import { totalMg } from '@/domain/caffeine';
-import { planRebuild } from '@/domain/change';
 import { allRecords, drinksNewestFirst, drinksOnDays } from '@/domain/log';
-import { planDelete, planEdit, planPurge, planSettings } from '@/domain/plans';
+import { planDelete, planEdit, planSettings } from '@/domain/plans';
+import { planPurge, planRecount } from '@/domain/upkeep';
 import { migrate } from '@/storage/migrations';
 
 import { diskOver, memoryStore, storedDrinks } from '../support/memoryStore';
@@ -68,8 +68,8 @@ test('any run of adds, edits, deletes and restarts agrees with a simple model', 
         if (chosen?.brandName && (kind === 'add' || target)) {
           model.spellings[BRAND_OF[chosen.brandName]] ??= chosen.brandName.normalize().trim();
         }
-        const { fillingIndex, fillingCount, nextReceiptSerial } = ledger.state.log.summary;
-        expect([fillingIndex, fillingCount, nextReceiptSerial]).toEqual([
+        const { fillingCount, nextReceiptSerial } = ledger.state.log.summary;
+        expect([fillingIndex(ledger.state.log.shelf), fillingCount, nextReceiptSerial]).toEqual([
           model.bottle,
           inBottle(),
           model.serial + 1,
@@ -86,8 +86,7 @@ test('any run of adds, edits, deletes and restarts agrees with a simple model', 
           totalMg(model.drinks.filter((drink) => drink.day === day)),
         );
       }
-      expect(log.bottles.size).toBe(model.bottle - 1);
-      expect(planRebuild(log, 0)).toBeUndefined();
+      expect(planRecount(log)).toBeUndefined();
     }),
     { seed: 11, numRuns: 60 },
   );
@@ -124,7 +123,7 @@ test('whichever read or write fails, the failure is reported and no saved drink 
     const onDisk = await (await opened(store)).readHistory();
     expect(liveIds(onDisk)).toEqual([...saved].sort());
     expect(await ledger.readHistory()).toEqual(onDisk);
-    expect(planRebuild(onDisk, 0)).toBeUndefined();
+    expect(planRecount(onDisk)).toBeUndefined();
   }
 });
 
@@ -141,14 +140,14 @@ describe.each([
     const ledger = await opened(store);
     const added = cup('2027-01-06T08:00Z');
     await ledger.add(added);
-    await ledger.commit(planRebuild, ALWAYS);
+    await ledger.commit(planRecount, ALWAYS);
 
     const again = await opened(store);
     const log = await again.readHistory();
     expect(Object.values(await again.damagedBytes())).toEqual([bytes]);
     expect(liveIds(log)).toEqual([...others, added].map((drink) => drink.id).sort());
-    expect(log.summary).toMatchObject({ onboarded: true, nextReceiptSerial: 60, fillingIndex: 2 });
-    expect(log.bottles.size).toBe(1);
+    expect(log.summary).toMatchObject({ onboarded: true, nextReceiptSerial: 60 });
+    expect(fillingIndex(log.shelf)).toBe(2);
   });
 });
 

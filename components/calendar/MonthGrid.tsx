@@ -2,13 +2,14 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
+import { HistoryWait } from '@/components/ui/HistoryWait';
 import { layout } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/Text';
 import { totalMg } from '@/domain/caffeine';
 import { firstDayOf, lastDayOf, weeksOf } from '@/domain/calendar';
-import { byDay } from '@/domain/log';
+import { byDay, drinksOnDays } from '@/domain/log';
 import { type Day, type Month, monthOf } from '@/domain/time';
-import { useDailyLimit, useDrinksOnDays } from '@/store/selectors';
+import { useDailyLimit, useMonthsOf } from '@/store/selectors';
 
 import { DayCell } from './DayCell';
 
@@ -24,8 +25,13 @@ export const MonthGrid = memo(function MonthGrid({ month, today, selected, onSel
   const { weekStartsOn } = format.region;
   const limitMg = useDailyLimit();
   const weeks = useMemo(() => weeksOf(month, weekStartsOn), [month, weekStartsOn]);
-  const drinks = useDrinksOnDays(firstDayOf(month), lastDayOf(month));
-  const days = useMemo(() => byDay(drinks), [drinks]);
+  const { months, reading } = useMonthsOf(firstDayOf(month), firstDayOf(month));
+  const days = useMemo(
+    () => byDay(drinksOnDays({ months }, firstDayOf(month), lastDayOf(month))),
+    [months, month],
+  );
+  // A month that could not be read must not pass for an empty one.
+  if (reading.error !== undefined) return <HistoryWait history={reading} />;
 
   return (
     <View role="radiogroup" aria-label={format.day(firstDayOf(month), 'monthAndYear')}>

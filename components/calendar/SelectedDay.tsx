@@ -7,7 +7,7 @@ import { joinFacts } from '@/components/format/format';
 import { useFormat } from '@/components/format/useFormat';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Spinner } from '@/components/ui/HistoryWait';
+import { HistoryWait } from '@/components/ui/HistoryWait';
 import { layout } from '@/components/ui/layout';
 import { Hint, Text } from '@/components/ui/Text';
 import { TOUCH_TARGET } from '@/constants/theme';
@@ -23,10 +23,10 @@ export function SelectedDay(): ReactNode {
   const { day, month, today } = useCalendar();
   const limit = useDailyLimit();
   const drinks = useDrinksOnDays(day);
-  const { isRead } = useMonthsOf(day, day);
+  const { reading } = useMonthsOf(day, day);
   const isAhead = day > today;
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  if (!isRead) return <Spinner />;
+  if (!reading.isRead) return <HistoryWait history={reading} />;
 
   return (
     <>

@@ -6,7 +6,8 @@ import { FeatureCard } from '@/components/ui/Card';
 import { Caption, Hint } from '@/components/ui/Text';
 import { BOTTLE_CAPACITY } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import { cupsOfBottle, shelf } from '@/domain/collection';
+import { fillingIndex } from '@/domain/bottles';
+import { cupsOfBottle, sealedBottles } from '@/domain/collection';
 import { useLog } from '@/store/log';
 import { useStyle } from '@/store/pro';
 
@@ -20,9 +21,9 @@ export function BottleShelf({ scrollProps, header }: CollectionListProps): React
   const { t } = useFormat();
   const style = useStyle('bottleStyle');
   const log = useLog((state) => state.log);
-  const index = log.summary.fillingIndex;
+  const index = fillingIndex(log.shelf);
   const filling = useMemo(() => cupsOfBottle(log, index), [log, index]);
-  const sealed = useMemo(() => shelf(log), [log]);
+  const sealed = useMemo(() => sealedBottles(log), [log]);
   return (
     <FlatList
       {...scrollProps}

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
+import { StylePicker } from '@/components/pro/StylePicker';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Segmented } from '@/components/ui/Segmented';
+import { Caption } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { ACCENT_NAMES, buildTheme, RADIUS } from '@/constants/theme';
@@ -51,6 +53,10 @@ export function AppearanceCard(): ReactNode {
           </Touchable>
         ))}
       </View>
+      <Caption>{t('settings.receiptStyle')}</Caption>
+      <StylePicker name="receiptStyle" />
+      <Caption>{t('settings.bottleStyle')}</Caption>
+      <StylePicker name="bottleStyle" />
     </Card>
   );
 }

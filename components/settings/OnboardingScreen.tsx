@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { StackScreen } from '@/components/navigation/StackScreen';
+import { ImportButton } from '@/components/transfer/ImportButton';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Hint, Text } from '@/components/ui/Text';
@@ -58,6 +59,7 @@ export function OnboardingScreen(): ReactNode {
         )}
       />
       <Hint style={layout.centerText}>{t('onboarding.later')}</Hint>
+      <ImportButton label={t('onboarding.import')} />
     </StackScreen>
   );
 }

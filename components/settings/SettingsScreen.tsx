@@ -1,14 +1,18 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { PrivacyLink } from '@/components/pro/PrivacyLink';
+import { ProCard } from '@/components/pro/ProCard';
 import { layout } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Text';
 
 import { AppearanceCard } from './AppearanceCard';
 import { BasicSettings } from './BasicSettings';
 import { BedtimeCard } from './BedtimeCard';
+import { DataCard } from './DataCard';
 import { SavingInput } from './SavingInput';
 
 export function SettingsScreen(): ReactNode {
@@ -18,9 +22,12 @@ export function SettingsScreen(): ReactNode {
       <BasicSettings input={(field) => <SavingInput field={field} />} />
       <BedtimeCard />
       <AppearanceCard />
-      <Hint style={layout.centerText}>
-        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
-      </Hint>
+      <ProCard />
+      <DataCard />
+      <View style={layout.spread}>
+        <PrivacyLink />
+        <Hint>{t('settings.version', { version: Constants.expoConfig?.version ?? '' })}</Hint>
+      </View>
     </TabScreen>
   );
 }

@@ -2,6 +2,7 @@ import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { BottleFigure } from '@/components/collection/BottleFigure';
 import { BottleShape } from '@/components/collection/BottleShape';
+import { fillingIndex } from '@/domain/bottles';
 import { useLog } from '@/store/log';
 import { useStyle } from '@/store/pro';
 
@@ -14,6 +15,7 @@ const SmallBottle = memo(function SmallBottle({ index, cups }: { index: number; 
 });
 
 export function FillingBottle(): ReactNode {
-  const { fillingIndex, fillingCount } = useDeferredValue(useLog(({ log }) => log.summary));
-  return <SmallBottle index={fillingIndex} cups={fillingCount} />;
+  const index = useDeferredValue(useLog(({ log }) => fillingIndex(log.shelf)));
+  const cups = useDeferredValue(useLog(({ log }) => log.summary.fillingCount));
+  return <SmallBottle index={index} cups={cups} />;
 }

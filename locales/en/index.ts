@@ -4,7 +4,9 @@ import { common, fault, fieldFault, tabs, unit } from './common';
 import { detail, drinkType, form, lookup } from './drink';
 import { privacy, pro } from './pro';
 import { onboarding, settings } from './settings';
+import { stats } from './stats';
 import { estimate, today } from './today';
+import { csvFault, transfer } from './transfer';
 
 export const en = {
   calendar,
@@ -13,7 +15,7 @@ export const en = {
   detail,
   drinkType,
   estimate,
-  fault,
+  fault: { ...fault, ...csvFault },
   fieldFault,
   form,
   lookup,
@@ -23,7 +25,9 @@ export const en = {
   pro,
   receipt,
   settings,
+  stats,
   tabs,
   today,
+  transfer,
   unit,
 } as const;

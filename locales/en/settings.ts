@@ -1,6 +1,7 @@
 export const onboarding = {
   tagline: 'See the caffeine in your body, cup by cup. Your log stays yours: no account, no tracking.',
   later: 'You can change all of this in Settings.',
+  import: 'Import a CSV export',
   done: 'Start logging',
 } as const;
 
@@ -29,5 +30,11 @@ export const settings = {
     jar: 'Jar',
     flask: 'Flask',
   },
+  data: 'Your data',
+  erase: 'Delete all data',
+  eraseBody:
+    'This deletes every drink, photo, sticker, brand, bottle and setting, and cannot be undone. Export first if you want a copy.',
+  eraseSynced: 'With iCloud sync on, it deletes them from iCloud and your other devices too.',
+  eraseField: 'Type {{word}} to confirm',
   version: 'Version {{version}}',
 } as const;

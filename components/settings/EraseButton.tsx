@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+
+import { useFormat } from '@/components/format/useFormat';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { eraseEverything } from '@/store/erase';
+import { useLog } from '@/store/log';
+import { attempt } from '@/store/notices';
+
+const WORD = 'DELETE';
+
+function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useFormat();
+  const wasLinked = useLog(({ log }) => log.sync.wasLinked);
+  const [typed, setTyped] = useState('');
+  function erase(): void {
+    onClose();
+    void attempt('delete', eraseEverything);
+  }
+  return (
+    <Sheet title={t('settings.erase')} onClose={onClose}>
+      <Text>{t('settings.eraseBody')}</Text>
+      {wasLinked && <Text variant="strong">{t('settings.eraseSynced')}</Text>}
+      <TextField
+        testID="field-delete"
+        label={t('settings.eraseField', { word: WORD })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <Button
+        testID="confirm"
+        kind="danger"
+        label={t('settings.erase')}
+        disabled={typed.trim() !== WORD}
+        onPress={erase}
+      />
+    </Sheet>
+  );
+}
+
+export function EraseButton(): ReactNode {
+  const { t } = useFormat();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        testID="delete-all"
+        kind="danger"
+        icon="trash-outline"
+        label={t('settings.erase')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <EraseSheet onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useFormat } from '@/components/format/useFormat';
+import { AxisLabels } from '@/components/ui/AxisLabels';
+import { CARD_INSET, FeatureCard } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
+import { Caption, Hint, Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Tooltip } from '@/components/ui/Tooltip';
+import { useWidth } from '@/components/ui/useWidth';
+import type { ColorName } from '@/constants/theme';
+import { roundTicks } from '@/domain/stats';
+
+export interface Bar {
+  value: number;
+  /** In the tooltip and the spoken summary. */
+  name: string;
+  /** Under the bar. Most bars of a long range have none. */
+  label?: string;
+  color?: ColorName;
+}
+
+interface Props {
+  testID: string;
+  title: string;
+  bars: readonly Bar[];
+  describe: (value: number) => string;
+  /** Drawn as a dashed line. */
+  limit?: number;
+  note?: string;
+}
+
+const HEIGHT = 132;
+const TOP = 22;
+const BASE = HEIGHT - 1;
+const AXIS_WIDTH = 34;
+const WIDEST_BAR = 32;
+
+/** The one chart of the Stats tab. A tap on a bar reads it off. */
+export function BarChart({ testID, title, bars, describe, limit, note }: Props): ReactNode {
+  const { t, number } = useFormat();
+  const theme = useTheme();
+  const [fullWidth, onLayout] = useWidth(CARD_INSET);
+  const [chosenName, setChosenName] = useState<string>();
+  const highest = bars.reduce<Bar | undefined>(
+    (top, bar) => (bar.value > (top?.value ?? 0) ? bar : top),
+    undefined,
+  );
+
+  const width = fullWidth - AXIS_WIDTH;
+  const slot = width / bars.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  const ticks = roundTicks(Math.max(highest?.value ?? 0, limit ?? 0));
+  const x = (index: number): number => slot * (index + 0.5);
+  const y = (value: number): number => BASE - (value / (ticks.at(-1) ?? 1)) * (BASE - TOP);
+  const chosenIndex = bars.findIndex((bar) => bar.name === chosenName);
+  const chosen = bars[chosenIndex];
+  const colorOf = (bar: Bar): ColorName => (bar === chosen ? 'text' : (bar.color ?? 'accent'));
+  const outline = (bar: Bar, index: number): string =>
+    `M${x(index) - barWidth / 2} ${BASE}V${y(bar.value)}h${barWidth}V${BASE}Z`;
+
+  function choose({ nativeEvent }: GestureResponderEvent): void {
+    const bar = bars[Math.floor((nativeEvent.locationX - AXIS_WIDTH) / slot)];
+    setChosenName(bar === chosen ? undefined : bar?.name);
+  }
+
+  return (
+    <FeatureCard testID={testID} style={layout.tightStack}>
+      <Caption role="heading">{title}</Caption>
+      {highest ? (
+        <View
+          accessible
+          role="img"
+          aria-label={t('stats.summary', { title, name: highest.name, value: describe(highest.value) })}
+          onLayout={onLayout}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={choose}
+        >
+          <View style={[layout.untouchable, styles.plot]}>
+            <Svg width={width} height={HEIGHT}>
+              <Path d={ticks.map((tick) => `M0 ${y(tick)}H${width}`).join('')} stroke={theme.track} />
+              {[...new Set(bars.map(colorOf))].map((color) => (
+                <Path
+                  key={color}
+                  fill={theme[color]}
+                  d={bars.map((bar, index) => (colorOf(bar) === color ? outline(bar, index) : '')).join('')}
+                />
+              ))}
+              {limit !== undefined && (
+                <Path d={`M0 ${y(limit)}H${width}`} stroke={theme.text} strokeDasharray={[5, 4]} />
+              )}
+            </Svg>
+            <AxisLabels
+              width={width}
+              labels={bars.flatMap(({ label }, index) => (label ? { x: x(index), text: label } : []))}
+            />
+            {ticks.map((tick) => (
+              <Text
+                key={tick}
+                variant="tiny"
+                color="secondary"
+                allowFontScaling={false}
+                style={[styles.tick, { top: y(tick) - 7 }]}
+              >
+                {number(tick)}
+              </Text>
+            ))}
+          </View>
+          {chosen && (
+            <Tooltip
+              position={(AXIS_WIDTH + x(chosenIndex)) / fullWidth}
+              text={`${chosen.name} · ${describe(chosen.value)}`}
+            />
+          )}
+        </View>
+      ) : (
+        <Hint>{t('stats.emptyChart')}</Hint>
+      )}
+      {note !== undefined && <Hint>{note}</Hint>}
+    </FeatureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { marginLeft: AXIS_WIDTH },
+  tick: {
+    position: 'absolute',
+    left: -AXIS_WIDTH - 12,
+    width: AXIS_WIDTH + 8,
+    textAlign: 'right',
+    userSelect: 'none',
+  },
+});
