@@ -2,6 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 import ids from './constants/appleIds.json';
 
+const usesApi = (category: string, reasons: string[]) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: reasons,
+});
+
+const photosPermission = 'Choose a photo of your drink to turn into a sticker.';
+
 const config: ExpoConfig = {
   name: 'Coffee Intake Tracker',
   slug: 'coffee-intake-tracker',
@@ -12,13 +19,31 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: ids.bundleId,
+    appleTeamId: ids.teamId || undefined,
     deploymentTarget: '17.0',
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${ids.bundleId}`],
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.security.application-groups': [`group.${ids.bundleId}`],
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        usesApi('UserDefaults', ['CA92.1', '1C8F.1']),
+        usesApi('FileTimestamp', ['C617.1', '3B52.1']),
+        usesApi('DiskSpace', ['E174.1']),
+        usesApi('SystemBootTime', ['35F9.1']),
+      ],
+    },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-localization',
+    '@bacons/apple-targets',
     [
       'expo-splash-screen',
       {
@@ -26,6 +51,24 @@ const config: ExpoConfig = {
         imageWidth: 140,
         backgroundColor: '#F7F8FA',
         dark: { backgroundColor: '#1C1C1E' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take a photo of your drink to turn into a sticker.',
+        photosPermission,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-media-library', { photosPermission, savePhotosPermission: 'Save a receipt to your photos.' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Find the cafés near you, when you ask for them.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
   ],

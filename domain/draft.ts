@@ -180,6 +180,15 @@ export function showsMoment(draft: Draft, moment: Moment): boolean {
 
 export const withMoment = (draft: Draft, moment: Moment): Draft => ({ ...draft, ...momentFields(moment) });
 
+export const withPlace = (
+  draft: Draft,
+  { name, address, lat, lng }: { name: string; address: string; lat: number; lng: number },
+): Draft => ({
+  ...withText(draft, 'place', name),
+  address,
+  position: { lat, lng },
+});
+
 /** Sets a known brand, and fills what the user has not set from the last such drink there. */
 export function withBrand(draft: Draft, brand: Brand, log: Log, separators: Separators): Draft {
   const { touched } = draft;

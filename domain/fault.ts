@@ -1,6 +1,7 @@
 export type FaultCode =
   | 'drinkGone'
   | 'newerFormat'
+  | 'newerCloudFormat'
   | 'historyUnreadable'
   | 'busyElsewhere'
   | 'noProducts'

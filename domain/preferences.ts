@@ -21,6 +21,7 @@ export const PreferencesSchema = v.object({
   ),
   /** What the App Store last said, for use offline. */
   entitlement: v.optional(EntitlementSchema, noEntitlement(0)),
+  lastSyncAt: v.optional(v.nullable(InstantSchema), null),
   /** The keys of damaged data that the user has been told of and has waved away. */
   damageSeen: v.optional(v.array(v.string()), []),
 });

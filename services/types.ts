@@ -1,6 +1,8 @@
 import type { View } from 'react-native';
 
 import type { Entitlement, Product } from '@/domain/pro';
+import type { PictureSlot } from '@/domain/sync/records';
+import type { CloudError } from '@/domain/sync/status';
 
 /** Photos and stickers, by their paths relative to the document folder. */
 export interface PictureFiles {
@@ -40,4 +42,51 @@ export interface Billing {
   current(): Promise<Entitlement>;
   /** Calls back when a purchase arrives unasked: a renewal, or one approved later. */
   watch(onPurchase: () => void): () => void;
+}
+
+export interface CloudRecord {
+  name: string;
+  payload: string;
+}
+
+export interface TaggedRecord extends CloudRecord {
+  /** Names the version that was read. A push with an older tag, or with none over a record, is refused. */
+  tag: string;
+}
+
+export interface OutgoingRecord extends CloudRecord {
+  tag?: string;
+  /** The files to set, by URI. An empty one clears its slot, and a slot not named stays as it is. */
+  files: Partial<Record<PictureSlot, string>>;
+}
+
+/** The user's private iCloud database. Each call rejects with a `CloudError`. */
+export interface Cloud {
+  /** False where there is no iCloud at all. */
+  isAvailable: boolean;
+  /** Who is signed in. */
+  status(): Promise<{ account: string }>;
+  createZone(): Promise<void>;
+  /** A page of the changes since a token or, without one, of everything. */
+  pull(since: string | undefined): Promise<{ records: CloudRecord[]; token: string; hasMore: boolean }>;
+  /** Those of the records that exist. */
+  read(names: string[]): Promise<TaggedRecord[]>;
+  /** Saves each record by itself, and gives the failures by name. */
+  push(records: OutgoingRecord[]): Promise<Map<string, CloudError>>;
+  /** A record's files as temporary ones, with the payload that they belong to. Undefined if it is gone. */
+  download(name: string): Promise<{ payload: string; files: OutgoingRecord['files'] } | undefined>;
+}
+
+export interface Place {
+  name: string;
+  address: string;
+  lat: number;
+  lng: number;
+}
+
+export interface Places {
+  /** False where there is no list, and the address is typed. */
+  isAvailable: boolean;
+  /** Asks for the position. The nearest come first. */
+  nearby(): Promise<Place[] | 'denied'>;
 }

@@ -15,7 +15,9 @@ import { removeDroppedPictures } from './pictures';
 import { loadPreferences } from './preferences';
 import { followEntitlement } from './pro';
 import { makePendingStickers, makeStickersForNewPhotos } from './stickers';
+import { followSyncSwitch } from './sync';
 import { rankUsuals } from './usuals';
+import { feedWidgets } from './widgets';
 
 type Startup = { phase: 'opening' | 'open' } | { phase: 'failed'; error: unknown };
 
@@ -52,7 +54,7 @@ async function readAndTidyHistory(): Promise<void> {
     await commit(planRecount, WHOLE_HISTORY);
     await commit(planPurge, WHOLE_HISTORY);
   });
-  await makePendingStickers();
+  void makePendingStickers();
 }
 
 /** All that goes on behind the screens while the app is open. Gives the function that stops it. */
@@ -72,9 +74,10 @@ export function startBackgroundWork(): () => void {
   // What Today does not need waits until it has been drawn.
   void whenIdle().then(() => {
     if (isStopped) return;
-    stops.push(followEntitlement());
+    stops.push(followEntitlement(), feedWidgets());
     void makePendingStickers();
-    void readAndTidyHistory();
+    // Sync needs the whole history, and would otherwise hurry its reading at every start.
+    void readAndTidyHistory().then(() => isStopped || stops.push(followSyncSwitch()));
   });
   return () => {
     isStopped = true;

@@ -11,20 +11,14 @@ export function fileSystemOf(device) {
     constructor(...parts) {
       this.uri = join(parts);
     }
-    get name() {
-      return this.uri.split('/').at(-1);
-    }
     get exists() {
       return device.files.has(this.uri);
     }
-    get size() {
-      return Buffer.byteLength(content(this.uri));
+    write(text, { encoding = 'utf8' } = {}) {
+      device.files.set(this.uri, Buffer.from(text, encoding).toString());
     }
-    write(text) {
-      device.files.set(this.uri, text);
-    }
-    async text() {
-      return String(content(this.uri));
+    async base64() {
+      return Buffer.from(content(this.uri)).toString('base64');
     }
     async bytes() {
       return new Uint8Array(Buffer.from(content(this.uri)));

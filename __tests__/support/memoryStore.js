@@ -18,6 +18,8 @@ export function memoryStore(entries = []) {
       );
       for (const [key, value] of pairs) store.data.set(key, value);
     },
+    getItem: async (key) => (await store.multiGet([key]))[0][1],
+    setItem: (key, value) => store.multiSet([[key, value]]),
     failWrites(message = 'database or disk is full') {
       store.before = (kind) => {
         if (kind === 'write') throw new Error(message);

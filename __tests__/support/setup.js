@@ -56,3 +56,80 @@ jest.mock('@react-native-community/netinfo', () => {
     },
   };
 });
+
+jest.mock('expo-image-manipulator', () => require('./pictures').manipulatorOf(globalThis.device));
+
+jest.mock('expo-image-picker', () => {
+  const { device } = globalThis;
+  const pickWith = (source) => async () => {
+    device.pickedWith = source;
+    return { assets: device.picked === undefined ? null : [{ uri: device.addFile(device.picked) }] };
+  };
+  return {
+    launchImageLibraryAsync: pickWith('library'),
+    launchCameraAsync: pickWith('camera'),
+    requestCameraPermissionsAsync: async () => ({ granted: device.permissions.camera }),
+  };
+});
+
+jest.mock('expo-document-picker', () => {
+  const { device } = globalThis;
+  return {
+    getDocumentAsync: async () => ({
+      assets: [{ uri: device.addFile(device.picked), size: Buffer.byteLength(device.picked) }],
+    }),
+  };
+});
+
+// The "PNG" is the text of the view that was captured.
+jest.mock('react-native-view-shot', () => {
+  const textOf = (node) => (typeof node === 'string' ? node : (node.children ?? []).map(textOf).join(''));
+  return {
+    async captureRef(view, { format }) {
+      const { screen } = require('@testing-library/react-native');
+      const [node] = screen.UNSAFE_root.findAll((candidate) => candidate.instance === view);
+      return Buffer.from(`${format}: ${textOf(node)}`).toString('base64');
+    },
+  };
+});
+
+jest.mock('expo-media-library', () => {
+  const { device } = globalThis;
+  return {
+    requestPermissionsAsync: async (writeOnly) => ({ granted: writeOnly && device.permissions.addPhotos }),
+    Asset: { create: async (uri) => device.savedPhotos.push(device.files.get(uri)) },
+  };
+});
+
+// The "PDF" is the HTML that was printed.
+jest.mock('expo-print', () => {
+  const { device } = globalThis;
+  return { printToFileAsync: async ({ html }) => ({ uri: device.addFile(html) }) };
+});
+
+jest.mock('expo-location', () => {
+  const { device } = globalThis;
+  return {
+    Accuracy: {},
+    async requestForegroundPermissionsAsync() {
+      device.wasAskedForLocation = true;
+      return { granted: device.permissions.location };
+    },
+    getCurrentPositionAsync: async () => ({ coords: { latitude: 53.27, longitude: -9.05 } }),
+  };
+});
+
+jest.mock('@bacons/apple-targets', () => {
+  const { device } = globalThis;
+  let written;
+  return {
+    ExtensionStorage: class {
+      set = (_key, json) => (written = json);
+      static reloadWidget = () => device.snapshots.push(JSON.parse(written));
+    },
+  };
+});
+
+jest.mock('@/services/billing', () => ({
+  billing: require('@/services/localBilling').localBilling(globalThis.device.billing),
+}));

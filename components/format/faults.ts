@@ -6,7 +6,7 @@ import { numberText, type Separators } from '@/domain/numbers';
 import type { FieldFault } from '@/domain/readDraft';
 import type { Problem } from '@/store/notices';
 
-function reasonText(t: TFunction, error: unknown): string {
+export function reasonText(t: TFunction, error: unknown): string {
   if (error instanceof Fault) return t(`fault.${error.code}`, { ...error.details });
   const { name, message } = Object(error) as Partial<Error>;
   if (name === 'QuotaExceededError' || message?.includes('disk is full')) return t('fault.storageFull');

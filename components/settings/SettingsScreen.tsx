@@ -14,6 +14,7 @@ import { BasicSettings } from './BasicSettings';
 import { BedtimeCard } from './BedtimeCard';
 import { DataCard } from './DataCard';
 import { SavingInput } from './SavingInput';
+import { SyncCard } from './SyncCard';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useFormat();
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
       <BasicSettings input={(field) => <SavingInput field={field} />} />
       <BedtimeCard />
       <AppearanceCard />
+      <SyncCard />
       <ProCard />
       <DataCard />
       <View style={layout.spread}>

@@ -73,3 +73,10 @@ export const detail = {
   deleteBody: '{{name}}, {{mg}} mg. This cannot be undone.',
   gone: 'This drink is not in your log',
 } as const;
+
+export const places = {
+  nearby: 'Nearby places',
+  denied: 'The app may not use your location. Type the address instead.',
+  none: 'No cafés were found nearby. Type the address instead.',
+  failed: 'Nearby places need a position and a connection. Type the address instead.',
+} as const;

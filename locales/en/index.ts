@@ -1,10 +1,11 @@
 import { calendar } from './calendar';
 import { collection, photo, receipt } from './collection';
 import { common, fault, fieldFault, tabs, unit } from './common';
-import { detail, drinkType, form, lookup } from './drink';
+import { detail, drinkType, form, lookup, places } from './drink';
 import { privacy, pro } from './pro';
 import { onboarding, settings } from './settings';
 import { stats } from './stats';
+import { sync } from './sync';
 import { estimate, today } from './today';
 import { csvFault, transfer } from './transfer';
 
@@ -21,11 +22,13 @@ export const en = {
   lookup,
   onboarding,
   photo,
+  places,
   privacy,
   pro,
   receipt,
   settings,
   stats,
+  sync,
   tabs,
   today,
   transfer,

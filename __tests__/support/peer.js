@@ -1,0 +1,67 @@
+import { drinksNewestFirst } from '@/domain/log';
+import { planAdd, planDelete, planEdit } from '@/domain/plans';
+import { planLink } from '@/domain/sync/link';
+import { usualOf } from '@/domain/usuals';
+import { cloudKit } from '@/services/cloudKit';
+import { Ledger } from '@/storage/ledger';
+import { SyncEngine } from '@/store/sync/engine';
+
+import { newDevice } from './device';
+import { cloudSyncOf } from './iCloud';
+import { diskOver } from './memoryStore';
+
+/** A device as sync sees it: the real ledger and engine, with no screens, timers or services. */
+export async function newPeer(iCloud, now, entries) {
+  const device = newDevice({ iCloud, entries });
+  const pictures = {
+    keep: async (uri, path) => void device.files.set(path, device.files.get(uri)),
+    uriOf: async (path) => (device.files.has(path) ? path : undefined),
+    remove: async (paths) => paths.forEach((path) => device.files.delete(path)),
+  };
+  const native = cloudSyncOf(device);
+  let ledger;
+  let engine;
+
+  const peer = {
+    device,
+    async restart() {
+      ledger = new Ledger({
+        disk: diskOver(device.log),
+        now,
+        deviceCurrency: () => 'EUR',
+        onState: ({ log }) => (peer.log = log),
+      });
+      await ledger.open([]);
+      await ledger.readHistory();
+      engine = new SyncEngine({
+        cloud: cloudKit(() => native),
+        pictures,
+        log: () => ledger.readHistory(),
+        commit: peer.commit,
+      });
+    },
+    commit: (plan) => ledger.commit(plan),
+    enable: () => peer.commit((log) => planLink(log, { isEnabled: true, pausedFor: undefined })),
+    sync: () => engine.run(),
+    live: () => [...drinksNewestFirst(peer.log)].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    add: (...drinks) => peer.commit((log, time) => planAdd(log, drinks.flat(), time)),
+    edit: (drink, fields) =>
+      peer.commit((log, time) =>
+        planEdit(
+          log,
+          drink.id,
+          {
+            ...usualOf(log.brands, drink),
+            consumedAt: drink.consumedAt,
+            utcOffset: drink.utcOffset,
+            ...fields,
+          },
+          time,
+        ),
+      ),
+    remove: (drink) => peer.commit((log, time) => planDelete(log, drink.id, time)),
+  };
+  await peer.restart();
+  await peer.enable();
+  return peer;
+}

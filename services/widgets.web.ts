@@ -1,0 +1,4 @@
+import type { WidgetSnapshot } from '@/domain/widget';
+
+/** A browser has no widgets. */
+export function publishSnapshot(_snapshot: () => WidgetSnapshot): void {}

@@ -1,0 +1,56 @@
+import { filesOf } from '@/domain/pictures';
+import type { FindRecord } from '@/domain/sync/drinkIndex';
+import {
+  decodeItem,
+  drinkRecordName,
+  drinksAwaitingPictures,
+  type Item,
+  PICTURE_SLOTS,
+  picturePathsOf,
+} from '@/domain/sync/records';
+import type { OutgoingRecord, PictureFiles } from '@/services/types';
+
+import type { SyncPorts } from './engine';
+
+/** The files that go with a record: only those in which it differs from what iCloud holds. */
+export async function changedFiles(
+  pictures: PictureFiles,
+  item: Item,
+  held: Item | undefined,
+): Promise<OutgoingRecord['files']> {
+  const [ours, theirs] = [picturePathsOf(item), picturePathsOf(held)];
+  const files: OutgoingRecord['files'] = {};
+  for (const slot of PICTURE_SLOTS) {
+    const path = ours[slot];
+    if (path !== theirs[slot]) files[slot] = (path && (await pictures.uriOf(path))) ?? '';
+  }
+  return files;
+}
+
+/** Fetches the pictures of drinks that came from other devices, the newest first. */
+export async function fetchPictures(
+  { cloud, pictures, log, commit }: SyncPorts,
+  find: FindRecord,
+): Promise<void> {
+  for (const drink of drinksAwaitingPictures(await log())) {
+    if (!(await log()).sync.isEnabled) return;
+    const held = await cloud.download(drinkRecordName(drink.id));
+    const paths = picturePathsOf(held && decodeItem(held.payload));
+    const wanted = filesOf(drink);
+    // If the drink has changed in iCloud since, the next pull brings that and asks again.
+    if (!wanted.every((path) => Object.values(paths).includes(path))) continue;
+
+    for (const slot of PICTURE_SLOTS) {
+      const [uri, path] = [held?.files[slot], paths[slot]];
+      if (uri && path && wanted.includes(path)) await pictures.keep(uri, path);
+    }
+    await commit((current) => {
+      const before = find(current, drink.id);
+      const hasThem = before?.awaitsPictures && filesOf(before).every((path) => wanted.includes(path));
+      return hasThem ? { drinks: [{ before, after: { ...before, awaitsPictures: undefined } }] } : undefined;
+    });
+    // The user may have deleted the drink or its photo meanwhile.
+    const needed = filesOf(find(await log(), drink.id));
+    await pictures.remove(wanted.filter((path) => !needed.includes(path)));
+  }
+}
