@@ -159,8 +159,9 @@ export async function startTwoDevices() {
   const device = newDevice({ iCloud });
   jest.resetModules();
   globalThis.device = device;
-  const { AppState } = require('react-native');
-  AppState.addEventListener = (_event, listener) => device.on('appState', listener);
+  // React Native looks its modules up at each use, which would find the phone's.
+  const AppState = { addEventListener: (_event, listener) => device.on('appState', listener) };
+  Object.defineProperty(require('react-native'), 'AppState', { value: AppState });
   const store = { ...require('@/store/startup'), ...require('@/store/settings'), ...require('@/store/sync') };
 
   const phone = await start({ iCloud });

@@ -26,10 +26,11 @@ interface Props {
   content: ReceiptContent;
   look: ReceiptLook;
   ref: Ref<View>;
+  onHeight: (points: number) => void;
 }
 
 /** The receipt as it is previewed and shared. It is a picture, so its text keeps one size. */
-export function Receipt({ content, look, ref }: Props): ReactNode {
+export function Receipt({ content, look, ref, onHeight }: Props): ReactNode {
   const line = (text: string, style?: StyleProp<TextStyle>): ReactNode => (
     <Text
       key={text}
@@ -53,6 +54,7 @@ export function Receipt({ content, look, ref }: Props): ReactNode {
       ref={ref}
       collapsable={false}
       testID="receipt"
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={[styles.paper, { backgroundColor: look.paper }]}
     >
       <TornEdge paper={look.paper} />

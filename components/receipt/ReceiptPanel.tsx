@@ -17,7 +17,7 @@ import { useBrandName } from '@/store/selectors';
 
 import { receiptContent, serialDigits } from './content';
 import { RECEIPT_FONTS } from './fonts';
-import { PDF_PAGE, receiptHtml } from './html';
+import { pdfPage, receiptHtml } from './html';
 import { Receipt } from './Receipt';
 
 /** A drink's receipt, its styles, and the ways to keep it. */
@@ -26,6 +26,7 @@ export function ReceiptPanel({ drink }: { drink: Drink }): ReactNode {
   const { t } = format;
   const [hasFonts, fontError] = useFonts(RECEIPT_FONTS);
   const paper = useRef<View>(null);
+  const height = useRef(0);
   const look = RECEIPT_LOOKS[useStyle('receiptStyle')];
   const content = receiptContent(format, drink, useBrandName(drink));
   const name = `receipt-${serialDigits(drink)}`;
@@ -43,7 +44,8 @@ export function ReceiptPanel({ drink }: { drink: Drink }): ReactNode {
     attempt('share', async () => {
       const regular = await sharing.fontUrl(RECEIPT_FONTS['Receipt-Regular']);
       const bold = await sharing.fontUrl(RECEIPT_FONTS['Receipt-Bold']);
-      await sharing.pdf(`${name}.pdf`, receiptHtml(content, look, { regular, bold }), PDF_PAGE);
+      const page = pdfPage(height.current);
+      await sharing.pdf(`${name}.pdf`, receiptHtml(content, look, { regular, bold }, page), page);
     }),
   );
 
@@ -51,7 +53,7 @@ export function ReceiptPanel({ drink }: { drink: Drink }): ReactNode {
   if (!hasFonts && !fontError) return <Spinner />;
   return (
     <>
-      <Receipt ref={paper} content={content} look={look} />
+      <Receipt ref={paper} content={content} look={look} onHeight={(points) => (height.current = points)} />
       <StylePicker name="receiptStyle" />
       <Button
         testID="share-receipt"

@@ -4,8 +4,11 @@ import { LINE_FILL, RECEIPT_SIZES as SIZES, type ReceiptLook } from '@/constants
 
 import type { ReceiptContent, ReceiptRow } from './content';
 
-/** The width of the receipt, and the height of one with the longest brand, place and address. */
-export const PDF_PAGE = { width: SIZES.width, height: 760 };
+/** As tall as the receipt on the screen, with room for two lines that print may break otherwise. */
+export const pdfPage = (receiptHeight: number): { width: number; height: number } => ({
+  width: SIZES.width,
+  height: Math.ceil(receiptHeight) + 2 * SIZES.headingLine,
+});
 
 const line = (kind: string, text: string): string => `<p class="${kind}">${escapeHtml(text)}</p>`;
 const row = ([label, value]: ReceiptRow): string =>
@@ -16,6 +19,7 @@ export function receiptHtml(
   content: ReceiptContent,
   look: ReceiptLook,
   fonts: { regular: string; bold: string },
+  page: { width: number; height: number },
 ): string {
   const rule = line('fill', look.rule.repeat(LINE_FILL));
   const [totalLabel, total] = content.total;
@@ -25,11 +29,11 @@ export function receiptHtml(
 <style>
 @font-face { font-family: Receipt; src: url("${fonts.regular}"); }
 @font-face { font-family: Receipt; font-weight: bold; src: url("${fonts.bold}"); }
-@page { size: ${PDF_PAGE.width}px ${PDF_PAGE.height}px; margin: 0; }
-html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+@page { size: ${page.width}px ${page.height}px; margin: 0; }
+html { background: ${look.paper}; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; }
 main { display: grid; grid-template-columns: 100%; gap: ${SIZES.gap}px; padding: ${SIZES.padding}px;
-  background: ${look.paper}; color: ${look.ink}; text-align: ${look.align};
+  color: ${look.ink}; text-align: ${look.align};
   font: ${SIZES.text}px/${SIZES.line}px Receipt, monospace; }
 p { margin: 0; overflow-wrap: anywhere; }
 div { display: flex; gap: ${SIZES.gap}px; }
