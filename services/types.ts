@@ -16,6 +16,8 @@ export interface PictureFiles {
 
 /** Ways to hand the user a file: the share sheet on iOS, a download or the print dialog in a browser. */
 export interface Sharing {
+  /** Fetches, in the background, any code that the rest needs. */
+  prepare?(): void;
   text(name: string, mimeType: string, text: string): Promise<void>;
   /** A PNG of a view, at two or more pixels a point. */
   image(name: string, view: View): Promise<void>;

@@ -6,6 +6,7 @@ import { planPurge, planRecount } from '@/domain/upkeep';
 import { RECENT_DAYS } from '@/domain/usuals';
 import { watchForeground } from '@/services/foreground';
 import { whenIdle } from '@/services/idle';
+import { sharing } from '@/services/sharing';
 import { disk } from '@/storage/disk';
 
 import { startClock, tick, useClock } from './clock';
@@ -75,6 +76,7 @@ export function startBackgroundWork(): () => void {
   void whenIdle().then(() => {
     if (isStopped) return;
     stops.push(followEntitlement(), feedWidgets());
+    sharing.prepare?.();
     void makePendingStickers();
     // Sync needs the whole history, and would otherwise hurry its reading at every start.
     void readAndTidyHistory().then(() => isStopped || stops.push(followSyncSwitch()));

@@ -1,5 +1,7 @@
 import { IMPORT_LIMITS } from '@/constants/limits';
-import type { FileReading } from '@/domain/csv/import';
+import { decodeUtf8 } from '@/domain/csv/decode';
+import { CSV_HEAD, csvLines } from '@/domain/csv/export';
+import { drinksToAdd, type FileReading, planImport, readFile } from '@/domain/csv/import';
 import { Fault } from '@/domain/fault';
 import { byTime, drinksNewestFirst } from '@/domain/log';
 import { pickFile } from '@/services/filePicker';
@@ -12,9 +14,6 @@ import { rankUsuals } from './usuals';
 /** The part that is done, from 0 to 1. */
 export type OnProgress = (done: number) => void;
 
-// Papa Parse is fetched only by those who export or import.
-const loadCsv = () => import('@/domain/csv');
-
 const DRINKS_PER_STEP = 5000;
 
 /** Lets the screen draw. */
@@ -24,7 +23,6 @@ function show(onProgress: OnProgress, done: number): Promise<void> {
 }
 
 export async function exportCsv(onProgress: OnProgress): Promise<void> {
-  const { CSV_HEAD, csvLines } = await loadCsv();
   const log = await ledger.readHistory();
   const drinks = [...drinksNewestFirst(log)].sort(byTime);
   const parts = [CSV_HEAD];
@@ -49,7 +47,6 @@ export async function previewImport(onProgress: OnProgress): Promise<ImportPrevi
   if (file.size > IMPORT_LIMITS.bytes) throw new Fault('csvTooLarge');
   await show(onProgress, 0);
 
-  const { decodeUtf8, drinksToAdd, readFile } = await loadCsv();
   const steps = readFile(decodeUtf8(await file.bytes()), {
     ...tick(),
     currency: currentLog().settings.currency,
@@ -68,7 +65,6 @@ export async function previewImport(onProgress: OnProgress): Promise<ImportPrevi
 
 /** One transaction. Gives how many drinks were added. */
 export async function importDrinks({ drinks }: FileReading, onProgress: OnProgress): Promise<number> {
-  const { planImport } = await loadCsv();
   await show(onProgress, 1);
   const change = await commit((log, now) => planImport(log, drinks, now), WHOLE_HISTORY);
   rankUsuals();

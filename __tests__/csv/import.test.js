@@ -4,7 +4,9 @@ import { parse, unparse } from 'papaparse';
 import { DRINK_TYPES } from '@/constants/presets';
 import { brandNameOf } from '@/domain/brands';
 import { applyChange } from '@/domain/change';
-import { CSV_HEAD, csvLines, decodeUtf8, planImport, readFile } from '@/domain/csv';
+import { decodeUtf8 } from '@/domain/csv/decode';
+import { CSV_HEAD, csvLines } from '@/domain/csv/export';
+import { planImport, readFile } from '@/domain/csv/import';
 import { byTime, drinksNewestFirst } from '@/domain/log';
 import { planDelete } from '@/domain/plans';
 import { readText } from '@/domain/readDraft';
@@ -199,6 +201,7 @@ test.each([
   ['when,mg,size\n2026-06-03 08:00,80,12 oz', 'range'],
   ['when,mg,price\n2026-06-03 08:00,80,$4', 'currency'],
   ['when,mg,price,currency\n2026-06-03 08:00,80,£4,EUR', 'currency'],
+  ['when,mg,price\n2026-06-03 08:00,80,NaN', 'range'],
   ['when,mg,lat\n2026-06-03 08:00,80,52123', 'coordinate'],
   [`when,mg,brand\n2026-06-03 08:00,80,${'x'.repeat(61)}`, 'tooLong'],
 ])('the row in %j is refused as %s', (text, code) => {
@@ -244,6 +247,13 @@ test('other apps’ columns are read, with the type’s serving for a size', () 
     [3, 'noCaffeine'],
     [4, 'noCaffeine'],
   ]);
+});
+
+test('a name that only contains a type is kept', () => {
+  expect(only('time,mg,name\n2026-06-03,55,抹茶 Latte')).toMatchObject({
+    drinkType: 'other',
+    customName: '抹茶 Latte',
+  });
 });
 
 test('two equal rows are two drinks, and a longer copy of the file adds only what is new', () => {

@@ -50,7 +50,8 @@ export interface Layout {
   repeated?: string;
 }
 
-export const bareWord = (text: string): string => searchForm(text).replace(/[^a-z0-9]/g, '');
+/** Letters of other scripts stay, so that 抹茶Latte is a name of its own and not the type latte. */
+export const bareWord = (text: string): string => searchForm(text).replace(/[^a-z0-9\u00c0-\uffff]/g, '');
 
 /** What a row's cells mean as headers. Undefined unless they name a time and the caffeine. */
 export function layoutOf(cells: readonly string[]): Layout | undefined {

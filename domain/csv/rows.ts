@@ -114,7 +114,8 @@ function drinkOf(row: Row, context: RowContext): ReadRow {
   const drinkType = givenType ?? typeByName ?? 'other';
   const name = givenType ? cell('name') : cell('name') || cell('type');
 
-  const mark = CURRENCY_MARK.exec(cell('price'))?.[0] ?? '';
+  const found = CURRENCY_MARK.exec(cell('price'))?.[0] ?? '';
+  const mark = SIGNS[found] || readCurrency(found) ? found : '';
   const currency =
     currencyOf(cell('currency'), mark, context.currency) ??
     refuse({ code: 'currency' }, mark ? 'price' : 'currency');

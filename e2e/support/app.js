@@ -13,13 +13,15 @@ export function driver(page) {
   const app = {
     get,
     tap: (id) => get(id).first().click(),
+    /** Stores drinks as an earlier run of the app would have. */
+    async store({ drinks, now = NOW }) {
+      await page.goto('/blank');
+      await putEntries(page, storedEntries(drinks, now));
+    },
     /** Opens the app at a fixed time, on a fresh install or with drinks already stored. */
-    async open({ now = NOW, drinks, entries = drinks && storedEntries(drinks, now), path = '/' } = {}) {
+    async open({ now = NOW, drinks, path = '/' } = {}) {
       await page.clock.install({ time: now });
-      if (entries) {
-        await page.goto('/blank');
-        await putEntries(page, entries);
-      }
+      if (drinks) await app.store({ drinks, now });
       await page.goto(path);
     },
     async onboard(options) {

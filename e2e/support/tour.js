@@ -1,0 +1,53 @@
+import { expect, NOW } from './app';
+import { madeUpDrinks } from './history';
+import { drawnPhoto } from './photo';
+
+/** Visits every screen, sheet and question, empty and then full, and calls `look` with the name of each. */
+export async function tour(app, page, look) {
+  async function visit(name, taps, shows) {
+    for (const id of taps) await app.tap(id);
+    await expect(app.get(shows).first()).toBeVisible();
+    await look(name);
+  }
+
+  await app.open();
+  await visit('onboarding', [], 'onboarding-done');
+  await visit('empty today', ['onboarding-done'], 'add-first');
+  await visit('empty collection', ['tab-collection'], 'segment-bottle');
+  await visit('empty stats', ['tab-stats'], 'stats-totals');
+
+  await app.store({ drinks: madeUpDrinks({ count: 130, now: NOW, perDay: 3 }) });
+  await page.goto('/');
+  await visit('today with a toast', ['quick-drink'], 'undo');
+  await visit('about the estimate', ['about-estimate'], 'close-sheet');
+  await visit('form', ['close-sheet', 'add-drink'], 'field-note');
+  await visit('lookup', ['open-lookup'], 'lookup-result');
+  await app.tap('lookup-result');
+  await app.choose('pick-photo', await drawnPhoto(page));
+  await expect(app.get('photo-preview')).toBeVisible();
+  await app.fill({ brand: '喜茶 The Extraordinarily Long Roastery of the Old Harbour Town', price: 'free' });
+  await visit('form with a fault', ['save-drink'], 'field-error');
+  await visit('question', ['go-back'], 'confirm');
+  await app.tap('cancel');
+  await app.fill({ price: '4.50' });
+  await app.save();
+  await expect(app.get('sticker-fallback')).toBeVisible();
+  await visit('drink', ['drink-row'], 'receipt');
+  await visit('paywall', ['style-diner'], 'buy-annual');
+  await visit('stickers', ['buy-annual', 'dismiss-notice', 'go-back', 'tab-collection'], 'sticker-tile');
+  await visit('bottle', ['segment-bottle'], 'sealed-bottle');
+  await visit('brands', ['segment-brands'], 'brand-card');
+  await visit('brand', ['brand-card'], 'drink-row');
+  await visit('calendar', ['go-back', 'tab-calendar', 'day-2027-01-03'], 'go-to-today');
+  await visit('stats', ['tab-stats', 'range-month'], 'chart-types');
+  await visit('settings', ['tab-settings'], 'delete-all');
+  await app.download('export-csv');
+  await app.choose('import-csv', {
+    name: 'a.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('time,mg\n2026-06-03,80\nsoon,5'),
+  });
+  await visit('import', [], 'import-summary');
+  await visit('delete all', ['cancel', 'delete-all'], 'field-delete');
+  await visit('privacy', ['close-sheet', 'privacy'], 'close-sheet');
+}
