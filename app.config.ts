@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   scheme: 'coffeeintake',
   platforms: ['ios', 'web'],
   icon: './assets/icon.png',
+  // An iPad still turns every way. On an iPhone on its side, the keyboard would leave no room for the form.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: ids.bundleId,
@@ -44,6 +46,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     '@bacons/apple-targets',
+    // An app built with the iOS 27 SDK must use the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

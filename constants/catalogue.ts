@@ -59,3 +59,21 @@ export const CATALOGUE: readonly CatalogueRow[] = [
   ['energy-drink', 'Energy drink (small can)', 'other', 250, 80, 'EFSA, 2015'],
   ['energy-drink-large', 'Energy drink (large can)', 'other', 473, 151, 'EFSA, 2015'],
 ];
+
+/** What else people call some of them, by id. */
+export const OTHER_NAMES: Partial<Record<string, string>> = {
+  'espresso-double': 'doppio',
+  americano: 'long black',
+  'flat-white': 'Starbucks',
+  'cold-brew': 'Starbucks',
+  'cold-brew-nitro': 'Starbucks',
+  'milk-tea': 'boba pearl',
+  'brewed-coffee': 'filter drip pour over',
+  'frozen-coffee': 'frappé',
+  cola: 'Coke Pepsi',
+  'cola-diet': 'Coke Pepsi',
+  'hot-chocolate': 'cocoa',
+  'matcha-latte': 'Starbucks',
+  'energy-drink': 'Red Bull',
+  'energy-drink-large': 'Monster',
+};

@@ -1,6 +1,7 @@
 import { RANGES } from '@/constants/limits';
 import { type DrinkType, PRESETS, SHOT_MG } from '@/constants/presets';
 
+import { isDecaf } from './caffeine';
 import { findDrink, type Log } from './log';
 import { priceOf, priceText } from './money';
 import { type NumberReading, readNumber, type Separators, withoutUnit } from './numbers';
@@ -34,17 +35,16 @@ export interface Draft extends Record<DraftText, string> {
 
 type Cup = Pick<Usual, 'drinkType' | 'customName' | 'sizeMl' | 'caffeineMg' | 'nutritionSourceId'>;
 
-/** An espresso drink with less than this is taken for decaf. */
-const DECAF_BELOW_MG = 10;
-
-function presetFields(drinkType: DrinkType) {
-  const { servingMl, mgPer100Ml } = PRESETS[drinkType];
+function presetFields(drinkType: DrinkType, wantsDecaf = false) {
+  const { servingMl, mgPer100Ml, shots } = PRESETS[drinkType];
+  const decaf = wantsDecaf && shots !== undefined;
+  const share = decaf ? SHOT_MG.decaf / SHOT_MG.regular : 1;
   return {
     drinkType,
     size: String(servingMl),
-    mgPerMl: mgPer100Ml === undefined ? undefined : mgPer100Ml / 100,
+    mgPerMl: mgPer100Ml === undefined ? undefined : (share * mgPer100Ml) / 100,
     shots: undefined,
-    decaf: false,
+    decaf,
     nutritionSourceId: undefined,
   };
 }
@@ -55,7 +55,7 @@ const cupFields = (cup: Cup) => ({
   size: String(cup.sizeMl),
   mgPerMl: cup.caffeineMg / cup.sizeMl,
   shots: undefined,
-  decaf: PRESETS[cup.drinkType].shots !== undefined && cup.caffeineMg < DECAF_BELOW_MG,
+  decaf: isDecaf(cup),
   nutritionSourceId: cup.nutritionSourceId,
 });
 
@@ -152,17 +152,23 @@ export function withType(draft: Draft, drinkType: DrinkType): Draft {
   if (drinkType === draft.drinkType) return { ...draft, touched };
   return {
     ...draft,
-    ...presetFields(drinkType),
+    ...presetFields(drinkType, draft.decaf),
     name: touched.name ? draft.name : '',
     touched: { ...touched, size: undefined },
   };
 }
 
-export const withShots = (draft: Draft, shots: number, decaf: boolean): Draft => ({
+export const withShots = (draft: Draft, shots: number): Draft => ({
   ...withCaffeine(draft, undefined),
   shots,
-  decaf,
   nutritionSourceId: undefined,
+});
+
+export const withDecaf = (draft: Draft, decaf: boolean): Draft => ({
+  ...withCaffeine(draft, undefined),
+  ...presetFields(draft.drinkType, decaf),
+  size: draft.size,
+  shots: draft.shots,
 });
 
 export const withLookup = (draft: Draft, cup: Cup): Draft => ({

@@ -1,4 +1,4 @@
-import { CATALOGUE } from '@/constants/catalogue';
+import { CATALOGUE, OTHER_NAMES } from '@/constants/catalogue';
 
 import { drinksNewestFirst, type Log } from './log';
 import type { Usual } from './schema';
@@ -35,7 +35,9 @@ export function lookUp(log: Log, typed: string): LookupResult[] {
     const form = searchForm(name);
     return words.every((word) => form.includes(word));
   };
-  const listed = catalogueResults().filter((result) => matches(result.customName));
+  const listed = catalogueResults().filter(({ customName, nutritionSourceId = '' }) =>
+    matches(`${customName} ${OTHER_NAMES[nutritionSourceId] ?? ''}`),
+  );
 
   const own: LookupResult[] = [];
   const seen = new Set<string>();

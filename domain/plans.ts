@@ -10,26 +10,27 @@ import { tidyName } from './text';
 export const nextUpdatedAt = (record: { updatedAt: number }, now: number): number =>
   Math.max(now, record.updatedAt + 1);
 
-/** Finds or makes the brand of each input. `made` gathers the new ones. */
+/** Finds or makes brands by name. `made` gathers the new ones. */
 function brandFinder(log: Log, now: number) {
   const made = new Map<string, Brand>();
   const ids = new Map<string, string>();
-  function withBrandId<Input extends DrinkInput>({ brandName, ...fields }: Input) {
-    if (!brandName) return { ...fields, brandId: undefined };
-    const id = ids.get(brandName) ?? brandNamed(log, brandName)?.id ?? brandIdOf(brandName);
-    ids.set(brandName, id);
-    if (!log.brands.has(id) && !made.has(id)) {
-      made.set(id, { id, name: tidyName(brandName), firstSeenAt: fields.consumedAt, createdAt: now });
-    }
-    return { ...fields, brandId: id };
+  function idOf(name: string | undefined, firstSeenAt: number): string | undefined {
+    if (!name) return undefined;
+    const id = ids.get(name) ?? brandNamed(log, name)?.id ?? brandIdOf(name);
+    ids.set(name, id);
+    if (!log.brands.has(id) && !made.has(id))
+      made.set(id, { id, name: tidyName(name), firstSeenAt, createdAt: now });
+    return id;
   }
-  return { made, withBrandId };
+  return { made, idOf };
 }
 
 export interface NewDrink extends DrinkInput {
   id: string;
   /** A serial that the drink already has, and that the caller knows to be free. */
   receiptSerial?: number;
+  /** It may be a stale copy, with no photo, of a drink in iCloud. So it gets the oldest `updatedAt`. */
+  isImported?: boolean;
 }
 
 /**
@@ -42,24 +43,25 @@ export function planAdd(
   now: number,
   tombstones?: ReadonlyMap<string, Drink>,
 ): Change {
-  const { made, withBrandId } = brandFinder(log, now);
+  const brands = brandFinder(log, now);
   const bottles = bottleFiller(log.shelf, log.summary.fillingCount, now);
   let serial = serialAfter(log.summary.nextReceiptSerial, inputs);
 
-  const drinks = inputs.map((input) => {
+  const drinks = inputs.map(({ isImported, brandName, ...input }) => {
     const before = tombstones?.get(input.id);
     const after: Drink = {
-      ...withBrandId(input),
+      ...input,
+      brandId: brands.idOf(brandName, input.consumedAt),
       stickerState: input.stickerState ?? 'none',
       receiptSerial: input.receiptSerial ?? serial++,
       bottleId: bottles.pour(),
       createdAt: now,
-      updatedAt: before ? nextUpdatedAt(before, now) : now,
+      updatedAt: before ? nextUpdatedAt(before, now) : isImported ? 0 : now,
       deleted: false,
     };
     return { before, after };
   });
-  return { drinks, brands: [...made.values()], shelf: bottles.changedShelf() };
+  return { drinks, brands: [...brands.made.values()], shelf: bottles.changedShelf() };
 }
 
 /** A drink with some fields changed by the app itself: a sticker made, or a clash mended. */
@@ -70,13 +72,22 @@ export const maintained = (drink: Drink, fields: Partial<Drink>): Drink => ({
   inCloud: undefined,
 });
 
-export function planEdit(log: Log, id: string, input: DrinkInput, now: number): Change {
+/** Writes the fields given, and leaves the others as they are now. */
+export function planEdit(log: Log, id: string, patch: Partial<DrinkInput>, now: number): Change | undefined {
   const before = drinkById(log, id);
   if (!before) throw new Fault('drinkGone');
-  const { made, withBrandId } = brandFinder(log, now);
-  const stamp = { updatedAt: nextUpdatedAt(before, now), upkeep: undefined, inCloud: undefined };
-  const after = { ...before, ...withBrandId(input), ...stamp };
-  return { drinks: [{ before, after }], brands: [...made.values()] };
+  if (Object.keys(patch).length === 0) return undefined;
+  const brands = brandFinder(log, now);
+  const { brandName, ...fields } = patch;
+  const after: Drink = {
+    ...before,
+    ...fields,
+    updatedAt: nextUpdatedAt(before, now),
+    upkeep: undefined,
+    inCloud: undefined,
+  };
+  if ('brandName' in patch) after.brandId = brands.idOf(brandName, after.consumedAt);
+  return { drinks: [{ before, after }], brands: [...brands.made.values()] };
 }
 
 /** What stays of a deleted drink: enough to find and order it, and nothing of what it was. */

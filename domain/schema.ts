@@ -90,6 +90,8 @@ export const SyncLinkSchema = v.object({
   token: optionalText,
   /** Records have come in that may clash with this device's. */
   needsRepair: v.boolean(),
+  /** All data was deleted then, and the next pull may bring older drinks that have to go too. */
+  erasedAt: v.optional(InstantSchema),
   /** Why sync turned itself off. */
   pausedFor: v.optional(v.picklist(['accountChanged', 'cloudEmptied'])),
 });

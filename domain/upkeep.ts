@@ -5,7 +5,7 @@ import { TOMBSTONE_DAYS } from '@/constants/limits';
 
 import { bottleFiller, bottleIndexOf, cupsIn, fillingIndex } from './bottles';
 import { type Change, serialAfter } from './change';
-import { allRecords, type Log } from './log';
+import { allRecords, EMPTY_LOG, type Log } from './log';
 import { nextUpdatedAt, tombstoneOf } from './plans';
 import { DEFAULT_SETTINGS } from './schema';
 
@@ -41,17 +41,20 @@ export function planPurge(log: Log, now: number): Change | undefined {
   return expired.length > 0 ? { drinks: expired.map((before) => ({ before })) } : undefined;
 }
 
-/** "Delete all data". Only the serial counter stays, and the tombstones that tell the other devices. */
+/**
+ * "Delete all data". The serial counter stays. With sync on, tombstones take the delete to iCloud and the
+ * other devices. With it off, this device alone is emptied, and forgets iCloud so that it never sends any.
+ */
 export function planErase(log: Log, now: number, currency: string): Change {
-  const { wasLinked } = log.sync;
+  const isShared = log.sync.isEnabled && log.sync.wasLinked;
   return {
     drinks: allRecords(log)
-      .filter((drink) => !(wasLinked && drink.deleted))
-      .map((before) => ({ before, after: wasLinked ? tombstoneOf(before, now) : undefined })),
+      .filter((drink) => !(isShared && drink.deleted))
+      .map((before) => ({ before, after: isShared ? tombstoneOf(before, now) : undefined })),
     droppedBrands: [...log.brands.values()],
-    // A log that has never been in iCloud must not empty the shelf or reset the settings of one that has.
-    shelf: { generation: log.shelf.generation + (wasLinked ? 1 : 0), sealedAt: [] },
-    settings: { ...DEFAULT_SETTINGS, currency, updatedAt: wasLinked ? nextUpdatedAt(log.settings, now) : 0 },
+    shelf: { generation: isShared ? log.shelf.generation + 1 : 0, sealedAt: [] },
+    settings: { ...DEFAULT_SETTINGS, currency, updatedAt: isShared ? nextUpdatedAt(log.settings, now) : 0 },
+    sync: isShared ? { ...log.sync, erasedAt: now, needsRepair: true } : EMPTY_LOG.sync,
     summary: { onboarded: false, fillingCount: 0 },
     dropsDamaged: true,
   };

@@ -4,6 +4,9 @@ import { PICTURE_FOLDER } from '@/domain/pictures';
 
 import type { PictureFiles } from './types';
 
+/** Where the pickers and the manipulator leave their copies. */
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
 // iOS can move the document folder with any update, so paths are resolved each time they are used.
 const folder = (): Directory => new Directory(Paths.document, PICTURE_FOLDER);
 const fileAt = (path: string): File => new File(Paths.document, path);
@@ -20,7 +23,12 @@ export const pictureFiles: PictureFiles = {
   async remove(paths) {
     for (const file of paths.map(fileAt)) if (file.exists) file.delete();
   },
+  async discard(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
   async removeAll() {
-    if (folder().exists) folder().delete();
+    const folders = [folder(), ...LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name))];
+    for (const each of folders) if (each.exists) each.delete();
   },
 };

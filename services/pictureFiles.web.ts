@@ -26,6 +26,7 @@ export const pictureFiles: PictureFiles = {
     await delMany([...paths], store);
     forget(paths);
   },
+  discard: async (uri) => URL.revokeObjectURL(uri),
   async removeAll() {
     await clear(store);
     forget(urls.keys());

@@ -7,11 +7,11 @@ import type { Region } from '@/domain/region';
 export function deviceRegion(): Region {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
+  // Foundation always names a script, and Hermes would read en-Latn-GB as plain en. So only a chosen one stays.
+  const script = locale.languageTag.split('-').find((part) => part === locale.languageScriptCode);
   return {
     // The language and the region are set apart on iOS: English in the Netherlands writes 4,50.
-    tag: [locale.languageCode ?? 'en', locale.languageScriptCode, locale.regionCode]
-      .filter(Boolean)
-      .join('-'),
+    tag: [locale.languageCode ?? 'en', script, locale.regionCode].filter(Boolean).join('-'),
     decimal: locale.decimalSeparator ?? '.',
     group: locale.digitGroupingSeparator ?? ',',
     currency: readCurrency(locale.currencyCode ?? '') ?? 'USD',

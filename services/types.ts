@@ -11,6 +11,9 @@ export interface PictureFiles {
   /** Undefined if the file is not on this device. */
   uriOf(path: string): Promise<string | undefined>;
   remove(paths: readonly string[]): Promise<void>;
+  /** Removes a temporary file. */
+  discard(uri: string): Promise<void>;
+  /** Temporary files too. */
   removeAll(): Promise<void>;
 }
 

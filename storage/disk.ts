@@ -2,7 +2,7 @@ import Storage from 'expo-sqlite/kv-store';
 
 import type { Disk } from './types';
 
-/** SQLite in the document folder, which iOS backs up. This process is its only writer, so no guard can fail. */
+/** SQLite in the document folder, which iOS backs up. This process is its only writer, so nothing can have changed. */
 export const disk: Disk = {
   async read(keys) {
     const pairs = await Storage.multiGet([...keys]);

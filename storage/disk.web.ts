@@ -12,17 +12,17 @@ export const disk: Disk = {
     return values.map((value) => value || undefined);
   },
   keys: () => keys<string>(store),
-  write: (entries, guard) =>
+  write: (entries, expected) =>
     store('readwrite', async (objects) => {
       const { transaction } = objects;
-      // The puts go out with the guard's read, to save a round trip, and are rolled back if it has changed.
+      // The puts go out with the checks, to save a round trip, and are rolled back if one fails.
       let isCurrent = true;
-      const check = objects.get(guard.key);
-      check.onsuccess = () => {
-        isCurrent = (check.result || undefined) === guard.value;
+      const checks = Object.entries(expected).map(([key, value]) => ({ request: objects.get(key), value }));
+      checks.at(-1)?.request.addEventListener('success', () => {
+        isCurrent = checks.every(({ request, value }) => (request.result || undefined) === value);
         if (isCurrent) transaction.commit();
         else transaction.abort();
-      };
+      });
       try {
         for (const [key, text] of entries) objects.put(text, key);
       } catch (error) {

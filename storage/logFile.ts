@@ -33,7 +33,8 @@ export class LogFile {
   /** Set when the summary or the shelf was lost, and has to be rebuilt from the drinks. */
   needsRebuild = false;
 
-  private summaryText: string | undefined;
+  /** What the summary and the format held when they were last read or written. */
+  private expected: Record<string, string | undefined> = {};
   private readonly keysRead = new Set<string>();
   /** Moves of damaged bytes that are not on disk yet. Every write carries them, so none is overwritten. */
   private readonly rescues = new Map<string, string>();
@@ -55,7 +56,7 @@ export class LogFile {
     }
 
     const file = new LogFile(disk, now);
-    file.summaryText = texts[0];
+    file.expected = { [SUMMARY_KEY]: texts[0], [FORMAT_KEY]: format };
     file.take(keys, texts);
     if (file.log.settings === DEFAULT_SETTINGS) {
       file.log = { ...file.log, settings: { ...DEFAULT_SETTINGS, currency: deviceCurrency() } };
@@ -76,6 +77,13 @@ export class LogFile {
     this.log = log;
     for (const key of keys) this.keysRead.add(key);
     for (const found of damage) this.setAside(found);
+
+    const lostLink = damage.some(({ key }) => key === SYNC_KEY);
+    if (lostLink || (damage.length > 0 && log.sync.token !== undefined)) {
+      // Pulling everything again brings back from iCloud what was lost here.
+      this.log = { ...log, sync: { ...log.sync, wasLinked: true, token: undefined } };
+      this.rescues.set(SYNC_KEY, JSON.stringify(this.log.sync));
+    }
   }
 
   /** Moves bytes that did not parse to a key of their own, with the next write. */
@@ -118,9 +126,9 @@ export class LogFile {
     const log = applyChange(this.log, change);
     const dropped = change.dropsDamaged ? this.damagedKeys.map((key): Entry => [key, '']) : [];
     const entries = new Map([...this.rescues, ...dropped, ...encodeChange(log, change)]);
-    if (!(await this.disk.write([...entries], { key: SUMMARY_KEY, value: this.summaryText }))) return false;
+    if (!(await this.disk.write([...entries], this.expected))) return false;
     this.log = log;
-    this.summaryText = entries.get(SUMMARY_KEY);
+    this.expected = { [SUMMARY_KEY]: entries.get(SUMMARY_KEY), [FORMAT_KEY]: entries.get(FORMAT_KEY) };
     this.rescues.clear();
     if (change.dropsDamaged) this.damagedKeys = [];
     for (const key of entries.keys()) if (!key.startsWith(DAMAGED)) this.keysRead.add(key);

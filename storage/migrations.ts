@@ -17,6 +17,7 @@ export async function migrate(disk: Disk, stored: number, steps = MIGRATIONS): P
   for (const [index, step] of steps.slice(stored - 1).entries()) {
     const [summary] = await disk.read([SUMMARY_KEY]);
     const entries: Entry[] = [...(await step(disk)), [FORMAT_KEY, String(stored + index + 1)]];
-    if (!(await disk.write(entries, { key: SUMMARY_KEY, value: summary }))) throw new Fault('busyElsewhere');
+    if (!(await disk.write(entries, { [SUMMARY_KEY]: summary, [FORMAT_KEY]: String(stored + index) })))
+      throw new Fault('busyElsewhere');
   }
 }

@@ -5,10 +5,10 @@ export interface Disk {
   read(keys: readonly string[]): Promise<(string | undefined)[]>;
   keys(): Promise<string[]>;
   /**
-   * Writes all the entries or none. Gives false, and writes nothing, if `guard` no longer holds the value
-   * named, which means that another browser tab has written since.
+   * Writes all the entries or none. Gives false, and writes nothing, if a key in `expected` no longer holds
+   * the value given there, which means that another browser tab has written since.
    */
-  write(entries: readonly Entry[], guard: { key: string; value: string | undefined }): Promise<boolean>;
+  write(entries: readonly Entry[], expected: Record<string, string | undefined>): Promise<boolean>;
   /** Calls back when another browser tab has written. */
   watch(onWrite: () => void): () => void;
 }

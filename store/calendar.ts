@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 import { type Day, type Month, monthOf } from '@/domain/time';
+import { watchForeground } from '@/services/foreground';
 
-import { useClock, useToday } from './clock';
+import { tick, useClock, useToday } from './clock';
 
 /** Undefined means "today's", which follows the clock past midnight. */
 const useChoice = create<{ day?: Day; month?: Month }>(() => ({}));
@@ -21,3 +22,13 @@ export const selectDay = (day: Day): void =>
 
 export const showMonth = (month: Month): void => useChoice.setState({ month });
 export const goToToday = (): void => useChoice.setState({}, true);
+
+/** A day chosen on one visit must not catch the "+" of a visit on another day. */
+export function forgetStaleSelection(): () => void {
+  let chosenOn: Day | undefined;
+  const stops = [
+    useChoice.subscribe(() => (chosenOn = useClock.getState().today)),
+    watchForeground(() => chosenOn !== tick().today && goToToday()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -37,23 +37,28 @@ export async function undoLog(id: string): Promise<void> {
 
 interface FormSave {
   id: string;
-  isNew: boolean;
   input: DrinkInput;
+  /** For an edit, what the user changed. */
+  patch?: Partial<DrinkInput>;
   /** The temporary URI of a new photo, null to remove the stored one, or undefined to leave it. */
   photo: string | null | undefined;
 }
 
-async function writeForm({ id, isNew, input, photo }: FormSave): Promise<Drink | undefined> {
+async function writeForm({ id, input, patch, photo }: FormSave): Promise<Drink | undefined> {
   const photoPath = photo ? await storePicture(photo, PHOTO) : undefined;
   const { stickers } = currentAllowance();
-  function plan(log: Log, now: number): Change {
+  function plan(log: Log, now: number): Change | undefined {
     const picture = photoPath ? newPhotoFields(log, id, photoPath, stickers) : photo === null && NO_PHOTO;
-    const fields = { ...input, ...picture };
-    return isNew ? planAdd(log, [{ ...fields, id }], now) : planEdit(log, id, fields, now);
+    return patch
+      ? planEdit(log, id, { ...patch, ...picture }, now)
+      : planAdd(log, [{ ...input, ...picture, id }], now);
   }
   const countsStickers = photoPath !== undefined && stickers < Infinity;
   try {
-    const change = await commit(plan, (log) => countsStickers || (!isNew && unlessRead(id)(log)));
+    const change = await commit(
+      plan,
+      (log) => countsStickers || (patch !== undefined && unlessRead(id)(log)),
+    );
     return change?.drinks?.[0]?.after;
   } catch (error) {
     if (photoPath) await discardPicture(photoPath);
@@ -71,7 +76,7 @@ export async function saveDrink(form: FormSave): Promise<{ isPhotoPlain: boolean
   await attempt('save', () =>
     updatePreferences(({ pins }) => ({
       lastSaved: { drinkId: saved.id, savedAt: saved.updatedAt, usual },
-      pins: form.isNew ? withPinRepriced(pins, usual) : pins,
+      pins: form.patch ? pins : withPinRepriced(pins, usual),
     })),
   );
   rankUsuals();
@@ -80,8 +85,5 @@ export async function saveDrink(form: FormSave): Promise<{ isPhotoPlain: boolean
 
 export async function deleteDrink(id: string): Promise<void> {
   await undoLog(id);
-  await attempt('save', () =>
-    updatePreferences(({ lastSaved }) => (lastSaved?.drinkId === id ? { lastSaved: null } : {})),
-  );
   rankUsuals();
 }

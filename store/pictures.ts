@@ -13,8 +13,13 @@ export const CUT_OUT: Redrawing = { longestSide: 720, format: 'png' };
 export const CROPPED: Redrawing = { longestSide: 720, format: 'jpeg', isSquare: true };
 const THUMBNAIL_SIDE = 288;
 
-/** A picked photo as the form previews it. It rejects if the picture cannot be read. */
-export const preparePhoto = (uri: string): Promise<string> => redraw(uri, PHOTO);
+/** The system clears temporary files in the end, so one that will not go is no failure. */
+export const discardTemporary = (uri: string): Promise<void> =>
+  pictureFiles.discard(uri).catch(() => undefined);
+
+/** A picked photo as the form previews it. The picker's copy, which may hold a position, goes at once. */
+export const preparePhoto = (uri: string): Promise<string> =>
+  redraw(uri, PHOTO).finally(() => discardTemporary(uri));
 
 export const discardPicture = (path: string | undefined): Promise<boolean> =>
   attempt('delete', () => pictureFiles.remove(withThumbnail(path)));

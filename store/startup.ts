@@ -9,7 +9,9 @@ import { whenIdle } from '@/services/idle';
 import { sharing } from '@/services/sharing';
 import { disk } from '@/storage/disk';
 
+import { forgetStaleSelection } from './calendar';
 import { startClock, tick, useClock } from './clock';
+import { finishErasing, followErasures } from './erase';
 import { commit, ledger, WHOLE_HISTORY } from './log';
 import { attempt } from './notices';
 import { removeDroppedPictures } from './pictures';
@@ -17,7 +19,7 @@ import { loadPreferences } from './preferences';
 import { followEntitlement } from './pro';
 import { makePendingStickers, makeStickersForNewPhotos } from './stickers';
 import { followSyncSwitch } from './sync';
-import { rankUsuals } from './usuals';
+import { forgetDeletedUsual, rankUsuals } from './usuals';
 import { feedWidgets } from './widgets';
 
 type Startup = { phase: 'opening' | 'open' } | { phase: 'failed'; error: unknown };
@@ -54,6 +56,7 @@ async function readAndTidyHistory(): Promise<void> {
   await attempt('save', async () => {
     await commit(planRecount, WHOLE_HISTORY);
     await commit(planPurge, WHOLE_HISTORY);
+    await finishErasing();
   });
   void makePendingStickers();
 }
@@ -65,6 +68,9 @@ export function startBackgroundWork(): () => void {
     startClock(),
     removeDroppedPictures(),
     makeStickersForNewPhotos(),
+    followErasures(),
+    forgetDeletedUsual(),
+    forgetStaleSelection(),
     watchForeground(rankUsuals),
     disk.watch(() => void attempt('read', () => ledger.refresh())),
     useClock.subscribe(({ today }, before) => {

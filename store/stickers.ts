@@ -6,7 +6,7 @@ import { pictureFiles } from '@/services/pictureFiles';
 
 import { commit, currentLog, watchChanges } from './log';
 import { attempt, showNotice } from './notices';
-import { CROPPED, CUT_OUT, discardPicture, storePicture } from './pictures';
+import { CROPPED, CUT_OUT, discardPicture, discardTemporary, storePicture } from './pictures';
 
 const CUT_OUT_TIMEOUT_MS = 15_000;
 
@@ -23,7 +23,9 @@ async function stickerFrom(photoPath = ''): Promise<Omit<PhotoFields, 'photoPath
   const uri = await pictureFiles.uriOf(photoPath);
   if (uri === undefined) return { stickerState: 'fallback' };
   const lifted = await cutOutInTime(uri)
-    .then((subject) => subject && storePicture(subject.uri, CUT_OUT))
+    .then(
+      (subject) => subject && storePicture(subject.uri, CUT_OUT).finally(() => discardTemporary(subject.uri)),
+    )
     .catch(() => null);
   if (lifted) return { stickerState: 'done', stickerPath: lifted };
   // If even the crop fails, the photo itself is shown.

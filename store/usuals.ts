@@ -4,7 +4,8 @@ import type { Usual } from '@/domain/schema';
 import { chooseUsuals, withPinToggled } from '@/domain/usuals';
 
 import { useClock } from './clock';
-import { currentLog } from './log';
+import { currentLog, watchChanges } from './log';
+import { attempt } from './notices';
 import { updatePreferences, usePreferences } from './preferences';
 
 /** The one-tap drinks. They are held, not derived, so that a one-tap log never moves them under the thumb. */
@@ -19,3 +20,11 @@ export async function togglePin(usual: Usual): Promise<void> {
   await updatePreferences(({ pins }) => ({ pins: withPinToggled(pins, usual) }));
   rankUsuals();
 }
+
+/** The drink last saved from the form gives up its place when it is deleted, here or on another device. */
+export const forgetDeletedUsual = (): (() => void) =>
+  watchChanges(({ drinks = [] }) => {
+    const id = usePreferences.getState().lastSaved?.drinkId;
+    if (!drinks.some(({ after }) => after?.deleted && after.id === id)) return;
+    void attempt('save', () => updatePreferences(() => ({ lastSaved: null })).then(rankUsuals));
+  });

@@ -111,3 +111,9 @@ test('a row swipes to delete, after the question', async () => {
   await app.answer(true);
   expect(app.text('today-total')).toBe('0 / 400 mg');
 });
+
+test('each tap is a drink, and the toast shows a run of them', async () => {
+  const app = await start();
+  for (let taps = 0; taps < 2; taps++) await app.tap(app.all('quick-drink')[1]);
+  expect(app.text('toast')).toContain('Logged Espresso · 64 mg (2 in a row)');
+});

@@ -35,7 +35,7 @@ test('a photo is stored scaled down and without its position, and its files go w
   expect([app.device.pictures(), app.stored()[0].stickerState]).toEqual([[], 'none']);
   await editPhoto(app, 'pick-photo');
   await app.remove();
-  expect(app.device.pictures()).toEqual([]);
+  expect([...app.device.files.keys()]).toEqual([]);
 });
 
 test('with the camera denied, the library opens and Settings is offered', async () => {

@@ -76,3 +76,14 @@ test('the currency that Onboarding took stays when the device moves to another r
   await app.add({ price: '480' });
   expect(app.stored()).toMatchObject([{ priceMinor: 480, currency: 'JPY' }]);
 });
+
+test.each([
+  [{ languageTag: 'en-GB', languageCode: 'en', languageScriptCode: 'Latn', regionCode: 'NL' }, 'en-NL'],
+  [
+    { languageTag: 'zh-Hant-TW', languageCode: 'zh', languageScriptCode: 'Hant', regionCode: 'TW' },
+    'zh-Hant-TW',
+  ],
+])('the tag has the device’s region, and a script only if one was chosen', async (locale, tag) => {
+  await start({ locale });
+  expect(require('@/services/region').deviceRegion().tag).toBe(tag);
+});

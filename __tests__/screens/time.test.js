@@ -176,3 +176,12 @@ test('months turn by arrow and by swipe, and a one-tap drink goes to the selecte
   await app.tap('go-to-today');
   expect([app.text('month-title'), app.text('selected-day')]).toEqual(['January 2027', 'Wed 6 Jan']);
 });
+
+test('a selected day holds for that day’s visits, and is forgotten on the next', async () => {
+  const app = await start();
+  await app.open('calendar', 'day-2027-01-03');
+  await app.returnAt('2027-01-06T20:00Z');
+  expect(app.text('selected-day')).toBe('Sun 3 Jan');
+  await app.returnAt('2027-01-08T08:00Z');
+  expect(app.text('selected-day')).toBe('Fri 8 Jan');
+});

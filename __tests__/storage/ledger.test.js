@@ -218,3 +218,12 @@ test('migrations run in order, and one that fails leaves the format before it wh
   await migrate(diskOver(store), 2, [append('b'), append('c')]);
   expect(Object.fromEntries(store.data)).toEqual({ format: '3', text: 'abc' });
 });
+
+test('a tab that is still open never writes over a newer format', async () => {
+  const store = memoryStore(HISTORY());
+  const ledger = await opened(store);
+  await migrate(diskOver(store), 1, [async () => [['drinks/2027-01', 'in the new format']]]);
+  const migrated = new Map(store.data);
+  await expect(ledger.add(cup('2027-01-06T08:00Z'))).rejects.toThrow('newerFormat');
+  expect(store.data).toEqual(migrated);
+});

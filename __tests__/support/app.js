@@ -162,7 +162,12 @@ export async function startTwoDevices() {
   // React Native looks its modules up at each use, which would find the phone's.
   const AppState = { addEventListener: (_event, listener) => device.on('appState', listener) };
   Object.defineProperty(require('react-native'), 'AppState', { value: AppState });
-  const store = { ...require('@/store/startup'), ...require('@/store/settings'), ...require('@/store/sync') };
+  const store = {
+    ...require('@/store/startup'),
+    ...require('@/store/settings'),
+    ...require('@/store/sync'),
+    ...require('@/store/erase'),
+  };
 
   const phone = await start({ iCloud });
   await phone.open('settings', 'sync-toggle', 'tab-today');
@@ -175,6 +180,7 @@ export async function startTwoDevices() {
   const tablet = {
     device,
     stored: () => storedDrinks(device.log).filter((drink) => !drink.deleted),
+    eraseEverything: store.eraseEverything,
     moveTo: (state) => device.emit('appState', (AppState.currentState = state)),
   };
   return { phone, tablet };

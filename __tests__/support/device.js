@@ -41,6 +41,8 @@ export function newDevice({ timeZone = 'UTC', locale, calendar, entries, iCloud 
     isOnline: true,
     zone: zoneNamed(timeZone),
     locale: {
+      languageTag: 'en-GB',
+      languageScriptCode: 'Latn',
       languageCode: 'en',
       regionCode: 'GB',
       decimalSeparator: '.',

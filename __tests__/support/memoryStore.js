@@ -36,12 +36,13 @@ export function memoryStore(entries = []) {
 export const diskOver = (store) => ({
   read: async (keys) => (await store.multiGet(keys)).map(([, value]) => value || undefined),
   keys: () => store.getAllKeys(),
-  async write(entries, guard) {
+  async write(entries, expected) {
     await store.before(
       'write',
       entries.map(([key]) => key),
     );
-    if ((store.data.get(guard.key) || undefined) !== guard.value) return false;
+    if (Object.entries(expected).some(([key, value]) => (store.data.get(key) || undefined) !== value))
+      return false;
     for (const [key, value] of entries) store.data.set(key, value);
     return true;
   },

@@ -1,7 +1,6 @@
 import { drinksNewestFirst } from '@/domain/log';
 import { planAdd, planDelete, planEdit } from '@/domain/plans';
 import { planLink } from '@/domain/sync/link';
-import { usualOf } from '@/domain/usuals';
 import { cloudKit } from '@/services/cloudKit';
 import { Ledger } from '@/storage/ledger';
 import { SyncEngine } from '@/store/sync/engine';
@@ -45,20 +44,7 @@ export async function newPeer(iCloud, now, entries) {
     sync: () => engine.run(),
     live: () => [...drinksNewestFirst(peer.log)].sort((a, b) => (a.id < b.id ? -1 : 1)),
     add: (...drinks) => peer.commit((log, time) => planAdd(log, drinks.flat(), time)),
-    edit: (drink, fields) =>
-      peer.commit((log, time) =>
-        planEdit(
-          log,
-          drink.id,
-          {
-            ...usualOf(log.brands, drink),
-            consumedAt: drink.consumedAt,
-            utcOffset: drink.utcOffset,
-            ...fields,
-          },
-          time,
-        ),
-      ),
+    edit: (drink, fields) => peer.commit((log, time) => planEdit(log, drink.id, fields, time)),
     remove: (drink) => peer.commit((log, time) => planDelete(log, drink.id, time)),
   };
   await peer.restart();

@@ -54,6 +54,7 @@ async function play(offsets, script) {
   for (const skew of offsets) peers.push(await newPeer(iCloud, () => time + skew));
   // Each drink's latest version by the user, which is the one that must win.
   const latest = new Map();
+  let erasedAt = 0;
   function noteVersions(change) {
     for (const { after } of change?.drinks ?? []) {
       const known = latest.get(after?.id);
@@ -61,6 +62,7 @@ async function play(offsets, script) {
       const outcomes = known?.updatedAt === after.updatedAt ? known.outcomes : [];
       latest.set(after.id, {
         updatedAt: after.updatedAt,
+        createdAt: after.createdAt,
         outcomes: [...outcomes, after.deleted ? 'deleted' : after.caffeineMg],
       });
     }
@@ -79,8 +81,10 @@ async function play(offsets, script) {
     if (action.kind === 'delete' && target) noteVersions(await peer.remove(target));
     if (action.kind === 'limit')
       await peer.commit((log, now) => planSettings(log, { dailyLimitMg: action.limit }, now));
-    if (action.kind === 'erase' && peer.log.sync.wasLinked)
+    if (action.kind === 'erase' && peer.log.sync.wasLinked) {
       noteVersions(await peer.commit((log, now) => planErase(log, now, 'EUR')));
+      erasedAt = Math.max(erasedAt, peer.log.sync.erasedAt);
+    }
     if (action.kind === 'sync') await trySync(peer);
     if (action.kind === 'syncTogether') await Promise.all(peers.map(trySync));
     if (action.kind === 'outage') peer.device.isOnline = !peer.device.isOnline;
@@ -100,6 +104,8 @@ async function play(offsets, script) {
 
   for (const peer of peers) peer.device.isOnline = true;
   for (let round = 0; round < 4; round++) for (const peer of peers) await peer.sync();
+  // Delete all also takes the drinks from before it that its device had not heard of.
+  for (const version of latest.values()) if (version.createdAt <= erasedAt) version.outcomes.push('deleted');
   return { peers, latest };
 }
 

@@ -1,6 +1,10 @@
 import { bottleIndexOf } from '@/domain/bottles';
+import { CSV_HEAD, csvLines } from '@/domain/csv/export';
+import { planImport, readFile } from '@/domain/csv/import';
 import { allRecords } from '@/domain/log';
+import { withThumbnail } from '@/domain/pictures';
 import { maintained, planSettings } from '@/domain/plans';
+import { planLink } from '@/domain/sync/link';
 import { afterFailure, CloudError } from '@/domain/sync/status';
 import { planErase, planPurge } from '@/domain/upkeep';
 
@@ -199,4 +203,142 @@ test.each([
   ['quotaExceeded', undefined, 30, 'error', 900_000],
 ])('%s gives its status and wait', (code, retryAfter, inARow, status, waitMs) => {
   expect(afterFailure(new CloudError(code, '', retryAfter), inARow)).toEqual({ status, waitMs });
+});
+
+const PHOTO = { photoPath: 'pictures/a.jpg', stickerState: 'none' };
+const OTHER_PHOTO = { photoPath: 'pictures/b.jpg', stickerState: 'none' };
+
+function holdFiles(peer, { photoPath }) {
+  for (const path of withThumbnail(photoPath)) peer.device.files.set(path, `bytes of ${path}`);
+}
+const photoOn = (peer) => peer.device.files.get(peer.live()[0].photoPath);
+
+async function importInto(peer, csv) {
+  const { value } = readFile(csv, { zone: () => 0, now: time, currency: 'EUR' }).next();
+  await peer.commit((log, now) => planImport(log, value.drinks, now));
+}
+
+/** The tablet gets the record, and the connection drops before its pictures. */
+async function pullWithoutPictures() {
+  iCloud.fail = (name) => name === 'download' && { code: 'networkFailure' };
+  await expect(tablet.sync()).rejects.toThrow('networkFailure');
+  iCloud.fail = undefined;
+}
+
+test('an imported copy never overwrites the drink in iCloud, with its photo and later edits', async () => {
+  holdFiles(phone, PHOTO);
+  await phone.add(cup(AT, PHOTO));
+  const csv = CSV_HEAD + csvLines(phone.log.brands, phone.live());
+  await phone.edit(phone.live()[0], { note: 'after the export' });
+  await importInto(tablet, csv);
+  await tablet.sync();
+  await syncBoth();
+  expect([notes(phone), notes(tablet), photoOn(tablet)]).toEqual([
+    ['after the export'],
+    ['after the export'],
+    'bytes of pictures/a.jpg',
+  ]);
+});
+
+test('an export restores the log after Delete all, also on a device that has no tombstones', async () => {
+  await phone.add(cup(AT, { note: 'restored' }));
+  const csv = CSV_HEAD + csvLines(phone.log.brands, phone.live());
+  await phone.sync();
+  await phone.commit((log, now) => planErase(log, now, 'EUR'));
+  await phone.sync();
+  await importInto(tablet, csv);
+  await syncBoth();
+  expect([notes(phone), notes(tablet)]).toEqual([['restored'], ['restored']]);
+});
+
+test('Delete all takes drinks that the device had not pulled, and spares later ones', async () => {
+  await syncBoth();
+  await phone.add(cup(AT, { note: 'before' }));
+  await tablet.commit((log, now) => planErase(log, now, 'EUR'));
+  await phone.add(cup(AT, { note: 'after' }));
+  await syncBoth();
+  expect([notes(phone), notes(tablet)]).toEqual([['after'], ['after']]);
+});
+
+test('Delete all with sync off empties that device alone, and turning sync on fills it again', async () => {
+  await phone.add(cups(55, AT));
+  await syncBoth();
+  await tablet.commit((log) => planLink(log, { isEnabled: false }));
+  await tablet.commit((log, now) => planErase(log, now, 'EUR'));
+  expect(allRecords(tablet.log)).toEqual([]);
+  await tablet.enable();
+  await syncBoth();
+  expect([phone.live().length, tablet.live().length, tablet.log.summary.fillingCount]).toEqual([55, 55, 5]);
+});
+
+test('a device that joins an account that was once emptied keeps its bottles', async () => {
+  await phone.sync();
+  await phone.commit((log, now) => planErase(log, now, 'EUR'));
+  await phone.sync();
+  await tablet.add(cups(70, AT));
+  const { sealedAt } = tablet.log.shelf;
+  await syncBoth();
+  expect([phone.log.shelf.sealedAt, phone.log.summary.fillingCount]).toEqual([sealedAt, 20]);
+});
+
+test('an account that changes in mid-sync is sent nothing', async () => {
+  await phone.sync();
+  await phone.add(cup(AT));
+  phone.device.afterCloudCall = (name) => name === 'pull' && (iCloud.account = 'user-2');
+  await phone.sync();
+  expect([iCloud.records().size, phone.log.sync.pausedFor]).toEqual([0, 'accountChanged']);
+});
+
+test.each(['drinks/', 'brands/'])('what a damaged %s key held comes back from iCloud', async (prefix) => {
+  await phone.add(cups(5, AT, { brandName: 'Harbour' }));
+  await syncBoth();
+  const { data } = phone.device.log;
+  data.set(
+    [...data.keys()].find((key) => key.startsWith(prefix)),
+    '[{',
+  );
+  await phone.restart();
+  await phone.sync();
+  expect([phone.live().length, [...phone.log.brands.values()][0].name]).toEqual([5, 'Harbour']);
+});
+
+test('a photo survives a lost zone that a device without it fills first', async () => {
+  holdFiles(phone, PHOTO);
+  await phone.add(cup(AT, PHOTO));
+  await phone.sync();
+  await pullWithoutPictures();
+  iCloud.empty('zoneNotFound');
+  await tablet.sync();
+  await syncBoth();
+  expect([photoOn(phone), photoOn(tablet)]).toEqual(['bytes of pictures/a.jpg', 'bytes of pictures/a.jpg']);
+});
+
+test('a new photo survives a later edit on a device that never had the old one', async () => {
+  for (const photo of [PHOTO, OTHER_PHOTO]) holdFiles(phone, photo);
+  await phone.add(cup(AT, PHOTO));
+  await phone.sync();
+  await pullWithoutPictures();
+  await phone.edit(phone.live()[0], OTHER_PHOTO);
+  await phone.sync();
+  await tablet.edit(tablet.live()[0], { note: 'later' });
+  await syncBoth();
+  await phone.sync();
+  expect([notes(phone), photoOn(phone), photoOn(tablet)]).toEqual([
+    ['later'],
+    'bytes of pictures/b.jpg',
+    'bytes of pictures/b.jpg',
+  ]);
+});
+
+test('neither a picture that fails nor a full iCloud holds up the other pictures', async () => {
+  for (const photo of [PHOTO, OTHER_PHOTO]) holdFiles(phone, photo);
+  await phone.add(cup(AT, PHOTO), cup(AT, OTHER_PHOTO));
+  await phone.sync();
+  await tablet.add(cup(AT));
+  let downloads = 0;
+  iCloud.fail = (name) =>
+    (name === 'push' && { code: 'quotaExceeded' }) ||
+    (name === 'download' && ++downloads === 1 && { code: 'other' });
+  await expect(tablet.sync()).rejects.toThrow('CloudKit');
+  expect(tablet.device.files.get(OTHER_PHOTO.photoPath)).toBe('bytes of pictures/b.jpg');
 });

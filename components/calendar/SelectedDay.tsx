@@ -25,15 +25,14 @@ export function SelectedDay(): ReactNode {
   const drinks = useDrinksOnDays(day);
   const { reading } = useMonthsOf(day, day);
   const isAhead = day > today;
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   if (!reading.isRead) return <HistoryWait history={reading} />;
 
   return (
     <>
       <View style={[layout.spread, styles.header]}>
         <View style={layout.fill}>
-          <Text testID="selected-day" role="heading" variant="heading">
-            {format.day(day, isThisYear ? 'short' : 'full')}
+          <Text testID="selected-day" role="heading" variant="heading" style={styles.title}>
+            {format.dayFrom(today, day)}
           </Text>
           <Hint testID="day-summary">
             {joinFacts(
@@ -61,4 +60,4 @@ export function SelectedDay(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({ header: { minHeight: TOUCH_TARGET }, title: { textAlign: 'left' } });

@@ -4,20 +4,27 @@ import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/components/format/useFormat';
 import { draftFromUsual, newDraft } from '@/domain/draft';
 import { decodeOne } from '@/domain/json';
-import { UsualSchema } from '@/domain/schema';
-import { isDay } from '@/domain/time';
-import { momentNow } from '@/store/clock';
+import { type DrinkInput, UsualSchema } from '@/domain/schema';
+import { dayOf, isDay } from '@/domain/time';
+import { momentNow, useClock } from '@/store/clock';
 import { currentLog } from '@/store/log';
 
+import { sayLogged } from './actions';
 import { DrinkForm } from './form/DrinkForm';
 
 export function AddScreen(): ReactNode {
-  const { t, region } = useFormat();
+  const format = useFormat();
+  const { t, region } = format;
   const params = useLocalSearchParams<{ day?: string; usual?: string }>();
   const [initial] = useState(() => {
     const moment = momentNow(params.day && isDay(params.day) ? params.day : undefined);
     const usual = params.usual && decodeOne(UsualSchema, params.usual);
     return usual ? draftFromUsual(usual, moment, region) : newDraft(moment, currentLog().settings.currency);
   });
-  return <DrinkForm title={t('form.addTitle')} initial={initial} />;
+  /** A drink on another day than the screen behind shows would seem not to have been saved. */
+  function sayIfElsewhere(id: string, input: DrinkInput): void {
+    if (dayOf(input) !== (params.day ?? useClock.getState().today))
+      sayLogged(format, id, input, dayOf(input));
+  }
+  return <DrinkForm title={t('form.addTitle')} initial={initial} onSaved={sayIfElsewhere} />;
 }

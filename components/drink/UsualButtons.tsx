@@ -9,6 +9,7 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsTight } from '@/components/ui/useWidth';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Usual } from '@/domain/schema';
 import type { Day } from '@/domain/time';
@@ -23,6 +24,7 @@ const UsualButton = memo(function UsualButton({ usual, day }: { usual: Usual; da
   const { t } = format;
   const styles = useStyles();
   const isPinned = usePreferences(({ pins }) => isAmong(pins, usual));
+  const isTight = useIsTight();
   const name = format.name(usual);
   const mg = format.mg(usual.caffeineMg);
   const adjust = (): void => openAdd({ day, usual });
@@ -38,8 +40,13 @@ const UsualButton = memo(function UsualButton({ usual, day }: { usual: Usual; da
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'longpress' && adjust()}
       style={[layout.center, styles.button]}
     >
-      <Text color="accent" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
-        {`+\u00a0${name} `}
+      <Text
+        color="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.name, isTight && styles.tightName]}
+      >
+        {isTight ? `${name} ` : `+ ${name} `}
       </Text>
       <View style={styles.line}>
         <Text variant="small" color="accent" maxFontSizeMultiplier={1.4}>
@@ -73,5 +80,7 @@ const useStyles = themedStyles((theme) => ({
   row: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1, minHeight: 52, padding: 6, borderRadius: RADIUS.md, backgroundColor: theme.accentTint },
   name: { fontSize: 15, fontWeight: '600', textAlign: 'center' },
+  // "Cappuccino" has to fit a third of the row unbroken.
+  tightName: { fontSize: 13 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

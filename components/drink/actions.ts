@@ -2,21 +2,29 @@ import type { Format } from '@/components/format/format';
 import { ask } from '@/components/ui/ask';
 import type { Drink, Usual } from '@/domain/schema';
 import type { Day } from '@/domain/time';
+import { useClock } from '@/store/clock';
 import { deleteDrink, logUsual, undoLog } from '@/store/drinks';
-import { attempt, showNotice } from '@/store/notices';
+import { attempt, showNotice, useNotice } from '@/store/notices';
 
-/** Logs a usual and, once it is on disk, says so with a way to undo it. */
-export const logWithUndo = (format: Format, usual: Usual, day?: Day): Promise<boolean> =>
-  attempt('save', async () => {
-    const id = await logUsual(usual, day);
-    const values = { name: format.name(usual), mg: usual.caffeineMg };
-    showNotice({
-      message: day
-        ? format.t('today.loggedOn', { ...values, day: format.day(day) })
-        : format.t('today.logged', values),
-      undo: () => void attempt('delete', () => undoLog(id)),
-    });
+let inARow = 0;
+
+/** Says that a drink is on disk, with a way to undo it. `day` is named if it is given. */
+export function sayLogged(format: Format, id: string, usual: Usual, day?: Day): void {
+  const values = { name: format.name(usual), mg: usual.caffeineMg };
+  const news = day
+    ? format.t('today.loggedOn', { ...values, day: format.dayFrom(useClock.getState().today, day) })
+    : format.t('today.logged', values);
+  // Each tap is a drink, so a double tap that was not meant has to show.
+  const { notice } = useNotice.getState();
+  inARow = notice && 'message' in notice && notice.message.startsWith(news) ? inARow + 1 : 1;
+  showNotice({
+    message: inARow > 1 ? format.t('today.inARow', { news, count: inARow }) : news,
+    undo: () => void attempt('delete', () => undoLog(id)),
   });
+}
+
+export const logWithUndo = (format: Format, usual: Usual, day?: Day): Promise<boolean> =>
+  attempt('save', async () => sayLogged(format, await logUsual(usual, day), usual, day));
 
 /** Gives whether the drink is gone. */
 export async function deleteAfterAsking({ t, name }: Format, drink: Drink): Promise<boolean> {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { isDecaf } from '@/domain/caffeine';
 import { currencyDecimals, majorUnits, type Money } from '@/domain/money';
 import type { FieldFault } from '@/domain/readDraft';
 import type { Region } from '@/domain/region';
@@ -26,6 +27,8 @@ export interface Format {
   t: TFunction;
   region: Region;
   day(day: Day, style?: DateStyle): string;
+  /** With its year, unless that is this year. */
+  dayFrom(today: Day, day: Day): string;
   clock(minute: number): string;
   time(moment: Moment): string;
   timeWithOffset(moment: Moment): string;
@@ -33,7 +36,7 @@ export interface Format {
   money(money: Money): string;
   sums(sums: readonly Money[]): string;
   mg(mg: number): string;
-  name(cup: Pick<Usual, 'drinkType' | 'customName'>): string;
+  name(cup: Pick<Usual, 'drinkType' | 'customName' | 'caffeineMg'>): string;
   fault(fault: FieldFault | undefined): string | undefined;
 }
 
@@ -82,12 +85,17 @@ export function createFormat(t: TFunction, region: Region): Format {
     time,
     money,
     day: (day, style = 'short') => dates(style).format(dayStart(day)),
+    dayFrom: (today, day) =>
+      dates(day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full').format(dayStart(day)),
     timeWithOffset: (moment) =>
       t('unit.withOffset', { time: time(moment), offset: offsetText(moment.utcOffset) }),
     number: (value, decimals = 0) => numbers(decimals).format(value),
     sums: (sums) => sums.map(money).join(', '),
     mg: (mg) => t('unit.amountMg', { mg: Math.round(mg) }),
-    name: (cup) => cup.customName ?? t(`drinkType.${cup.drinkType}`),
+    name(cup) {
+      const type = t(`drinkType.${cup.drinkType}`);
+      return cup.customName ?? (isDecaf(cup) ? t('form.decafName', { type }) : type);
+    },
     fault: (fault) => fault && fieldFaultText(t, fault, region),
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useEffect } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { clearNews } from '@/store/notices';
 
 import { goBack } from './routes';
+import { useFieldInView } from './useFieldInView';
 
 interface FrameProps {
   /** Without one there is no header, and so no way back. */
@@ -56,12 +57,16 @@ export function StackScreen({
   scrollRef,
   children,
   ...frame
-}: FrameProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
+}: FrameProps & { scrollRef?: RefObject<ScrollView | null> }): ReactNode {
   const insets = useSafeAreaInsets();
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownRef;
+  const fieldInView = useFieldInView(scroller);
   return (
     <StackFrame {...frame}>
       <ScrollView
-        ref={scrollRef}
+        ref={scroller}
+        {...fieldInView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,7 @@ import { useChosenDay } from '@/store/calendar';
 import { useToday } from '@/store/clock';
 
 import { openAdd } from './routes';
+import { unlessSecondTap } from './secondTap';
 
 export const TABS = [
   { route: 'index', name: 'today', icon: 'cafe' },
@@ -24,6 +25,9 @@ export const TABS = [
   { route: 'stats', name: 'stats', icon: 'stats-chart' },
   { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
+
+/** VoiceOver has no trait for a tab, and would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** On the calendar it adds to the selected day, and is off for a day still to come. */
 function AddButton({ isOnCalendar }: { isOnCalendar: boolean }): ReactNode {
@@ -37,7 +41,7 @@ function AddButton({ isOnCalendar }: { isOnCalendar: boolean }): ReactNode {
       testID="add-drink"
       aria-label={day ? format.t('tabs.addOn', { day: format.day(day) }) : format.t('tabs.add')}
       disabled={day !== undefined && day > today}
-      onPress={() => openAdd({ day })}
+      onPress={unlessSecondTap('tabs', () => openAdd({ day }))}
       style={[layout.center, styles.add]}
     >
       <Icon name="add" size={30} color="onAccent" />
@@ -67,11 +71,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               return (
                 <Touchable
                   key={route}
-                  role="tab"
+                  role={TAB_ROLE}
                   aria-selected={isCurrent}
                   aria-label={t(`tabs.${name}`)}
                   testID={`tab-${name}`}
-                  onPress={() => navigation.navigate(route)}
+                  onPress={unlessSecondTap('tabs', () => navigation.navigate(route))}
                   style={[layout.center, styles.tab]}
                 >
                   <Icon name={isCurrent ? icon : `${icon}-outline`} color={color} />

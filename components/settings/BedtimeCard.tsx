@@ -28,7 +28,7 @@ export function BedtimeCard(): ReactNode {
 
   return (
     <Card>
-      <View style={layout.columns}>
+      <View style={layout.wideColumns}>
         <DateTimeField
           testID="setting-bedtime"
           mode="time"
@@ -36,9 +36,9 @@ export function BedtimeCard(): ReactNode {
           value={typed ?? clockText(stored)}
           error={typed === '' ? fault({ code: 'time' }) : undefined}
           onChange={(text) => void change(text)}
-          frameStyle={layout.fill}
+          frameStyle={layout.wideColumn}
         />
-        <SavingInput field="bedtimeTargetMg" />
+        <SavingInput field="bedtimeTargetMg" frameStyle={layout.wideColumn} />
       </View>
       <Hint>{t('settings.bedtimeHint')}</Hint>
     </Card>

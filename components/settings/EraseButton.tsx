@@ -13,7 +13,7 @@ const WORD = 'DELETE';
 
 function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useFormat();
-  const wasLinked = useLog(({ log }) => log.sync.wasLinked);
+  const { isEnabled, wasLinked } = useLog(({ log }) => log.sync);
   const [typed, setTyped] = useState('');
   function erase(): void {
     onClose();
@@ -22,7 +22,9 @@ function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t('settings.erase')} onClose={onClose}>
       <Text>{t('settings.eraseBody')}</Text>
-      {wasLinked && <Text variant="strong">{t('settings.eraseSynced')}</Text>}
+      {wasLinked && (
+        <Text variant="strong">{t(isEnabled ? 'settings.eraseSynced' : 'settings.eraseUnsynced')}</Text>
+      )}
       <TextField
         testID="field-delete"
         label={t('settings.eraseField', { word: WORD })}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
+import { unlessSecondTap } from '@/components/navigation/secondTap';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { ImportButton } from '@/components/transfer/ImportButton';
 import { Button } from '@/components/ui/Button';
@@ -36,7 +37,12 @@ export function OnboardingScreen(): ReactNode {
   return (
     <StackScreen
       footer={
-        <Button testID="onboarding-done" label={t('onboarding.done')} busy={isSaving} onPress={finish} />
+        <Button
+          testID="onboarding-done"
+          label={t('onboarding.done')}
+          busy={isSaving}
+          onPress={unlessSecondTap('start', finish)}
+        />
       }
     >
       <View style={styles.welcome}>

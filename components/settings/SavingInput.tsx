@@ -1,6 +1,8 @@
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { useFormat } from '@/components/format/useFormat';
+import type { FieldProps } from '@/components/ui/FieldFrame';
 import type { FieldFault } from '@/domain/readDraft';
 import { readSetting, type SettingField, settingText } from '@/domain/settingFields';
 import { attempt } from '@/store/notices';
@@ -9,7 +11,10 @@ import { saveSettings } from '@/store/settings';
 import { SettingInput, useTypedSettings } from './SettingInput';
 
 /** A setting that is saved when its field loses focus. Text that cannot be saved stays, with the reason. */
-export function SavingInput({ field }: { field: SettingField }): ReactNode {
+export function SavingInput({
+  field,
+  ...frame
+}: { field: SettingField } & Pick<FieldProps, 'frameStyle'>): ReactNode {
   const format = useFormat();
   const stored = useTypedSettings()[field];
   const [typed, setTyped] = useState<string>();
@@ -25,10 +30,18 @@ export function SavingInput({ field }: { field: SettingField }): ReactNode {
   }
   // Turning to another tab can hide the field before it hears that it lost focus.
   const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => void saveOnLeaving(), []);
+  const navigation = useNavigation();
+  useEffect(() => {
+    const stop = navigation.addListener('blur', () => void saveOnLeaving());
+    return () => {
+      stop();
+      void saveOnLeaving();
+    };
+  }, [navigation]);
 
   return (
     <SettingInput
+      {...frame}
       field={field}
       value={typed ?? settingText(stored, format.region)}
       error={format.fault(fault)}

@@ -72,7 +72,7 @@ export function Charts({ stats, range }: { stats: Stats; range: StatsRange }): R
         testID="chart-types"
         title={t('stats.topTypes')}
         bars={topTypes.map(({ drinkType, cups: value }) => {
-          const name = format.name({ drinkType });
+          const name = t(`drinkType.${drinkType}`);
           return { value, name, label: name, color: 'coffee' };
         })}
         describe={cups}

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DrinkList } from '@/components/drink/DrinkList';
 import { UsualButtons } from '@/components/drink/UsualButtons';
@@ -42,6 +42,9 @@ function TodaysDrinks(): ReactNode {
 
 export function TodayScreen(): ReactNode {
   const { t } = useFormat();
+  // The one-tap buttons must be in reach without scrolling.
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < 640;
   return (
     <TabScreen title={t('tabs.today')} accessory={<TodaysDate />}>
       <DamageNotice />
@@ -49,8 +52,9 @@ export function TodayScreen(): ReactNode {
         <LimitRing />
         <FillingBottle />
       </FeatureCard>
+      {isShort && <UsualButtons />}
       <BodyCard />
-      <UsualButtons />
+      {!isShort && <UsualButtons />}
       <TodaysDrinks />
     </TabScreen>
   );

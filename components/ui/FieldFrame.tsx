@@ -3,8 +3,9 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 
+import { FieldError } from './FieldError';
 import { layout } from './layout';
-import { Caption, Text } from './Text';
+import { Caption } from './Text';
 import { themedStyles } from './theme';
 
 export interface FieldProps {
@@ -29,11 +30,7 @@ export function FieldFrame({
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.wrong]}>
         {children}
       </View>
-      {error !== undefined && (
-        <Text testID="field-error" role="alert" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError label={label} text={error} />}
     </View>
   );
 }

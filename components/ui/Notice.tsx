@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -21,6 +22,7 @@ interface Props {
 /** A message in the page, with any buttons that answer it below. */
 export function Notice({ text, isProblem = false, testID, children }: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(text);
   return (
     <View
       role={isProblem ? 'alert' : 'status'}

@@ -55,7 +55,7 @@ export function Sheet({ title, onClose, header, children }: Props): ReactNode {
             {children}
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
       </KeyboardAvoidingView>
     </Modal>
   );

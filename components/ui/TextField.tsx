@@ -31,6 +31,8 @@ export function TextField({
         maxFontSizeMultiplier={2}
         autoComplete="off"
         returnKeyType={input.multiline ? 'default' : 'done'}
+        // A field that scrolls by itself keeps iOS from scrolling the form to it.
+        scrollEnabled={input.multiline ? false : undefined}
         {...input}
         onFocus={(event) => {
           setFocused(true);

@@ -1,6 +1,7 @@
+import { useSegments } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useDeferredValue, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -13,6 +14,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = 6000;
 
@@ -37,11 +39,13 @@ export function Toast(): ReactNode {
   const text = notice && noticeText(t, notice);
   const isProblem = notice !== undefined && 'problem' in notice;
 
+  const hasBackButton = useSegments()[0] !== '(tabs)';
+  useAnnouncement(text);
+
   useEffect(() => {
-    if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
     const timer = notice && !isProblem ? setTimeout(clearNotice, SHOWN_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [notice, text, isProblem]);
+  }, [notice, isProblem]);
 
   if (!notice) return null;
   const undo = 'undo' in notice ? notice.undo : undefined;
@@ -52,7 +56,7 @@ export function Toast(): ReactNode {
           <View
             role={isProblem ? 'alert' : 'status'}
             testID={isProblem ? 'problem' : 'toast'}
-            style={[styles.toast, isProblem && styles.problem]}
+            style={[styles.toast, isProblem && styles.problem, hasBackButton && styles.besideBack]}
           >
             <Text color="page" style={styles.text}>
               {text}
@@ -85,6 +89,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.text,
     boxShadow: SHADOW.raised,
   },
+  besideBack: { marginLeft: TOUCH_TARGET - SPACE.sm },
   problem: { backgroundColor: theme.danger },
   text: { flex: 1, alignSelf: 'center', fontSize: 15, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
   action: { paddingHorizontal: SPACE.md },

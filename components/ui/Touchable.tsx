@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -8,10 +15,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** The base of every control: a role, room for a thumb, and a sign that it was pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+  // In a browser, React Native presses only buttons with the space bar.
+  const spaceBar = Platform.OS === 'web' &&
+    props.role !== undefined &&
+    ['radio', 'switch', 'tab'].includes(props.role) && { onKeyDown: clickOnSpace };
   return (
     <Pressable
+      {...spaceBar}
       role="button"
       {...props}
       style={({ pressed }) => [

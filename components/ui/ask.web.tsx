@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { Modal, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -27,6 +28,9 @@ export const ask = (question: Question): Promise<boolean> =>
 export function QuestionHost(): ReactNode {
   const styles = useStyles();
   const { open } = useOpenQuestion();
+  // The browser's Back leaves the screen that asked.
+  const path = usePathname();
+  useEffect(() => () => useOpenQuestion.getState().open?.answer(false), [path]);
   if (!open) return null;
   return (
     <Modal transparent aria-label={open.title} onRequestClose={() => open.answer(false)}>

@@ -14,6 +14,9 @@ export const layout = StyleSheet.create({
   spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
   /** Fields side by side, each as tall as its own message needs. */
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gap },
+  /** Fields that need their width, such as a date: side by side if they fit. */
+  wideColumns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  wideColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   /** Buttons two to a row, each with `half`, or one to a row when their text is large. */
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

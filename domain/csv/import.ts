@@ -60,7 +60,7 @@ export function* readFile(
       twins.set(key, (twins.get(key) ?? 0) + 1);
       id = v5(`${key}/${twins.get(key)}`, IMPORT_NAMESPACE);
     }
-    reading.drinks.push({ drink: { ...input, id, receiptSerial }, hasOwnId, hasTime });
+    reading.drinks.push({ drink: { ...input, id, receiptSerial, isImported: true }, hasOwnId, hasTime });
   }
 
   for (const [index, row] of table.rows.entries()) {

@@ -1,38 +1,11 @@
-import { type Change, type DrinkChange, serialAfter } from '@/domain/change';
-import { allRecords, type Log } from '@/domain/log';
-import { filesOf } from '@/domain/pictures';
-import { maintained, tombstoneOf } from '@/domain/plans';
-import type { Brand, Drink, Settings, Shelf } from '@/domain/schema';
+import { type Change, serialAfter } from '@/domain/change';
+import type { Log } from '@/domain/log';
+import type { Settings, Shelf } from '@/domain/schema';
 
 import type { FindRecord } from './drinkIndex';
-import { encodeItem, type Item, itemOfDrink } from './records';
-
-type DrinkItem = Extract<Item, { kind: 'drink' | 'deleted' }>;
-
-const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
-
-/** The user's latest change, then a delete, then the app's latest upkeep. */
-function rankOf(item: Item): [number, number] {
-  if (item.kind === 'deleted') return [item.updatedAt, Number.MAX_SAFE_INTEGER];
-  if (item.kind === 'drink') return [item.drink.updatedAt, item.drink.upkeep ?? 0];
-  return [item.kind === 'settings' ? item.settings.updatedAt : 0, 0];
-}
-
-const withoutBrand = (item: Item): Item => (item.kind === 'drink' ? { ...item, brand: undefined } : item);
-
-/** Above 0 if `a` wins, whole. A tie falls to the text, so it breaks the same way on every device. */
-function compareVersions(a: Item, b: Item): number {
-  const [rankA, rankB] = [rankOf(a), rankOf(b)];
-  return (
-    rankA[0] - rankB[0] ||
-    rankA[1] - rankB[1] ||
-    compareText(encodeItem(withoutBrand(a)), encodeItem(withoutBrand(b)))
-  );
-}
-
-/** Below 0 if `a` is the first spelling. */
-const compareBrands = (a: Brand, b: Brand): number =>
-  a.createdAt - b.createdAt || compareText(a.name, b.name) || a.firstSeenAt - b.firstSeenAt;
+import { mergeDrinks } from './mergeDrinks';
+import type { Item } from './records';
+import { compareVersions, flagged } from './versions';
 
 const isSameShelf = (a: Shelf, b: Shelf): boolean =>
   a.generation === b.generation && String(a.sealedAt) === String(b.sealedAt);
@@ -45,73 +18,6 @@ function combinedShelf(local: Shelf, remote: Shelf): Shelf {
     Math.min(local.sealedAt[position] ?? Infinity, remote.sealedAt[position] ?? Infinity),
   );
   return { generation: local.generation, sealedAt };
-}
-
-/** The same record if its flag is already right, so that nothing is written for it. */
-function flagged<Record extends { inCloud?: true }>(record: Record, isInCloud: boolean): Record {
-  return Boolean(record.inCloud) === isInCloud ? record : { ...record, inCloud: isInCloud || undefined };
-}
-
-function incomingDrink(item: DrinkItem, local: Drink | undefined): Drink | undefined {
-  // A tombstone for a drink that this device never had has nothing to delete.
-  if (item.kind === 'deleted') {
-    return (
-      local && {
-        ...tombstoneOf(local, 0),
-        updatedAt: item.updatedAt,
-        receiptSerial: item.receiptSerial,
-        inCloud: true,
-      }
-    );
-  }
-  const present = local?.awaitsPictures ? [] : filesOf(local);
-  const lacksFiles = filesOf(item.drink).some((path) => !present.includes(path));
-  return { ...item.drink, inCloud: true, awaitsPictures: lacksFiles || undefined };
-}
-
-/** The brands among the items that are new here, or spelled earlier than this device's. */
-function earlierBrands(log: Log, items: readonly DrinkItem[]): Map<string, Brand> {
-  const brands = new Map<string, Brand>();
-  for (const item of items) {
-    const theirs = item.kind === 'drink' ? item.brand : undefined;
-    const ours = theirs && (brands.get(theirs.id) ?? log.brands.get(theirs.id));
-    if (theirs && (!ours || compareBrands(theirs, ours) < 0)) brands.set(theirs.id, theirs);
-  }
-  return brands;
-}
-
-function mergeDrinks(log: Log, items: readonly DrinkItem[], find: FindRecord) {
-  const compared = items.map((item) => {
-    const before = find(log, item.kind === 'drink' ? item.drink.id : item.id);
-    return { item, before, order: before ? compareVersions(item, itemOfDrink(log.brands, before)) : 1 };
-  });
-  const brands = earlierBrands(
-    log,
-    compared.filter(({ order }) => order >= 0).map(({ item }) => item),
-  );
-
-  /** A drink that iCloud holds with a later spelling of its brand goes back, so that the others learn the first. */
-  function respelled(drink: Drink, held: Brand | undefined): Drink {
-    const first = held && (brands.get(held.id) ?? log.brands.get(held.id));
-    return drink.inCloud && held && first && compareBrands(first, held) < 0 ? maintained(drink, {}) : drink;
-  }
-  const drinks: DrinkChange[] = compared.map(({ item, before, order }) => {
-    const after = order > 0 ? incomingDrink(item, before) : before && flagged(before, order === 0);
-    return { before, after: after && respelled(after, item.kind === 'drink' ? item.brand : undefined) };
-  });
-  if ([...brands.keys()].some((id) => log.brands.has(id))) {
-    const merged = new Set(compared.map(({ before }) => before));
-    for (const before of allRecords(log)) {
-      if (!merged.has(before))
-        drinks.push({ before, after: respelled(before, log.brands.get(before.brandId ?? '')) });
-    }
-  }
-
-  return {
-    drinks: drinks.filter(({ before, after }) => before !== after),
-    brands: [...brands.values()],
-    hasNews: compared.some(({ item, before, order }) => order > 0 && (before ?? item.kind === 'drink')),
-  };
 }
 
 function mergeSettings(local: Settings, item: Extract<Item, { kind: 'settings' }> | undefined): Settings {

@@ -46,6 +46,6 @@ export function planRepair(log: Log, now: number): Change | undefined {
     drinks: Array.from(fixes, ([before, fields]) => ({ before, after: maintained(before, fields) })),
     droppedBrands: [...log.brands.values()].filter((brand) => !inUse.has(brand.id)),
     shelf: filler.changedShelf(),
-    sync: { ...log.sync, needsRepair: false },
+    sync: { ...log.sync, needsRepair: false, erasedAt: undefined },
   };
 }

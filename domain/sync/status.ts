@@ -25,12 +25,15 @@ const STATUS_BY_CODE: Partial<Record<string, SyncStatus>> = {
   serverRecordChanged: 'syncing',
 };
 
+export const statusAfter = (error: unknown): SyncStatus =>
+  STATUS_BY_CODE[cloudCodeOf(error) ?? ''] ?? 'error';
+
 export const SYNC_INTERVAL_MS = 30_000;
 const LONGEST_BACKOFF_MS = 15 * 60_000;
 
 /** The status after a failure, and how long nothing may be sent, given how many have come in a row. */
 export function afterFailure(error: unknown, inARow: number): { status: SyncStatus; waitMs: number } {
-  const status = STATUS_BY_CODE[cloudCodeOf(error) ?? ''] ?? 'error';
+  const status = statusAfter(error);
   const asked = error instanceof CloudError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
   // Being offline or signed out costs iCloud nothing, and the next try should come as soon as that ends.
   const backoff =

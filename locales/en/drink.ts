@@ -23,6 +23,7 @@ export const form = {
   fewerShots: 'One shot fewer',
   moreShots: 'One shot more',
   decaf: 'Decaf',
+  decafName: '{{type}} (decaf)',
   date: 'Date',
   time: 'Time',
   now: 'Now',

@@ -34,7 +34,8 @@ export const settings = {
   erase: 'Delete all data',
   eraseBody:
     'This deletes every drink, photo, sticker, brand, bottle and setting, and cannot be undone. Export first if you want a copy.',
-  eraseSynced: 'With iCloud sync on, it deletes them from iCloud and your other devices too.',
+  eraseSynced: 'Sync is on, so they go from iCloud and your other devices too.',
+  eraseUnsynced: 'Sync is off, so iCloud and your other devices keep their copies.',
   eraseField: 'Type {{word}} to confirm',
   version: 'Version {{version}}',
 } as const;

@@ -24,5 +24,5 @@ export const stats = {
   summary: '{{title}}. Highest: {{name}}, {{value}}.',
   emptyChart: 'Nothing to chart in this range.',
   empty: 'No cups in this range',
-  emptyHint: 'Charts appear once you log a drink.',
+  emptyHint: 'Drinks that you log in it are charted here.',
 } as const;

@@ -24,6 +24,7 @@ export const today = {
   adjustUsual: 'Open in the form',
   logged: 'Logged {{name}} · {{mg}} mg',
   loggedOn: 'Logged {{name}} · {{mg}} mg on {{day}}',
+  inARow: '{{news}} ({{count}} in a row)',
   empty: 'No cups yet today',
   emptyHint: 'Tap a drink above to log it at once.',
   add: 'Add',

@@ -1,7 +1,7 @@
 import type { Change } from '@/domain/change';
 import type { Log } from '@/domain/log';
 import { drinkIndex } from '@/domain/sync/drinkIndex';
-import { planLink, planStartOver } from '@/domain/sync/link';
+import { planJoin, planLink, planStartOver } from '@/domain/sync/link';
 import { planMerge } from '@/domain/sync/merge';
 import { decodeItem, encodeItem, type Item, recordNameOf, unsentItems } from '@/domain/sync/records';
 import { planRepair } from '@/domain/sync/repair';
@@ -41,10 +41,9 @@ export class SyncEngine {
 
   /** Resolves when nothing is left to send or fetch, or sync has been turned off. */
   async run(): Promise<void> {
-    await this.checkAccount();
     for (let round = 0; round < MOST_ROUNDS; round++) {
       try {
-        if (!(await this.isEnabled())) return;
+        if (!(await this.maySync())) return;
         await this.pull();
         if (await this.push()) continue;
         return await fetchPictures(this.ports, this.find);
@@ -55,19 +54,18 @@ export class SyncEngine {
     throw new CloudError('serverRecordChanged', 'Other devices keep changing the log.');
   }
 
-  private async isEnabled(): Promise<boolean> {
-    return (await this.ports.log()).sync.isEnabled;
-  }
-
   /** Nothing goes to an account that the user has not turned sync on for. */
-  private async checkAccount(): Promise<void> {
-    const { cloud, commit } = this.ports;
+  private async maySync(): Promise<boolean> {
+    const { cloud, commit, log: read } = this.ports;
+    if (!(await read()).sync.isEnabled) return false;
     const { account } = await cloud.status();
-    const { sync } = await this.ports.log();
-    if (sync.account === undefined) {
+    const linked = (await read()).sync.account;
+    if (linked === undefined) {
       await cloud.createZone();
-      await commit((log) => planStartOver(log, { account, wasLinked: true }));
-    } else if (sync.account !== account) await this.pause('accountChanged');
+      const held = itemsOf(await cloud.read(['shelf']));
+      await commit((log) => (log.sync.isEnabled ? planJoin(log, account, held) : undefined));
+    } else if (linked !== account) await this.pause('accountChanged');
+    return (await read()).sync.isEnabled;
   }
 
   private async pause(pausedFor: 'accountChanged' | 'cloudEmptied'): Promise<void> {
@@ -81,7 +79,11 @@ export class SyncEngine {
       this.batchSize = Math.ceil(this.batchSize / 2);
       return;
     }
+    // A full iCloud takes nothing more, but still gives.
+    if (code === 'quotaExceeded') await fetchPictures(this.ports, this.find);
     if (code !== 'zoneNotFound' && code !== 'changeTokenExpired') throw error;
+    // Another account looks the same as a lost zone.
+    if (!(await this.maySync())) return;
     await this.ports.commit((log) => planStartOver(log));
     if (code === 'zoneNotFound') await this.ports.cloud.createZone();
   }
@@ -95,11 +97,15 @@ export class SyncEngine {
       // The token is stored with the page that it ends. An empty page is not worth a write.
       if (page.records.length > 0 || page.hasMore || since === undefined) {
         await commit((log) => {
+          // The data may have been deleted, or found damaged, while the page was on its way.
+          if (!log.sync.wasLinked || log.sync.token !== since) return undefined;
           const merged = planMerge(log, items, this.find);
           return { ...merged, ...planLink(log, { ...merged?.sync, token: page.token }) };
         });
       }
-      hasMore = page.hasMore;
+      const { sync } = await this.ports.log();
+      if (!sync.isEnabled) return;
+      hasMore = page.hasMore || (sync.token !== since && sync.token !== page.token);
     }
     await commit(planRepair);
   }
@@ -107,7 +113,8 @@ export class SyncEngine {
   /** Sends the queue, a batch at a time. Gives true if it met changes that call for another pull first. */
   private async push(): Promise<boolean> {
     const { cloud, commit, pictures } = this.ports;
-    const merge = (items: Item[]) => commit((log) => planMerge(log, items, this.find));
+    const merge = (items: Item[]) =>
+      commit((log) => (log.sync.wasLinked ? planMerge(log, items, this.find) : undefined));
     for (;;) {
       const log = await this.ports.log();
       const batch = log.sync.isEnabled ? unsentItems(log, this.batchSize) : [];

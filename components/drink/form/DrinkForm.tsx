@@ -3,6 +3,7 @@ import { type ScrollView, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { goBack, offerProForStickers } from '@/components/navigation/routes';
+import { unlessSecondTap } from '@/components/navigation/secondTap';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { useLeaveGuard } from '@/components/navigation/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
@@ -10,9 +11,10 @@ import { ProblemNotice } from '@/components/ui/Notice';
 import { useOnce } from '@/components/ui/useOnce';
 import { useSecondFrame } from '@/components/ui/useSecondFrame';
 import { type Draft, isChanged } from '@/domain/draft';
+import { changedFields } from '@/domain/edits';
 import { type DraftFaults, type DraftReading, readDraft } from '@/domain/readDraft';
-import type { Drink } from '@/domain/schema';
-import { tick, useClock } from '@/store/clock';
+import type { Drink, DrinkInput } from '@/domain/schema';
+import { type Clock, tick, useClock } from '@/store/clock';
 import { newDrinkId, saveDrink } from '@/store/drinks';
 import type { Problem } from '@/store/notices';
 
@@ -37,9 +39,10 @@ interface Props {
   title: string;
   initial: Draft;
   edited?: Drink;
+  onSaved?: (id: string, input: DrinkInput) => void;
 }
 
-export function DrinkForm({ title, initial, edited }: Props): ReactNode {
+export function DrinkForm({ title, initial, edited, onSaved }: Props): ReactNode {
   const { t, region } = useFormat();
   const clock = useClock();
   const [id] = useState(() => edited?.id ?? newDrinkId());
@@ -51,8 +54,8 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const sectionViews = useRef<(View | null)[]>([]);
 
-  const readAt = ({ now, zone }: typeof clock): DraftReading =>
-    readDraft(draft, { now, zone, separators: region, keptInstant: edited?.consumedAt });
+  const readAt = ({ now, zone }: Clock, shown = draft): DraftReading =>
+    readDraft(shown, { now, zone, separators: region, keptInstant: edited?.consumedAt });
   const reading = readAt(clock);
 
   useLeaveGuard(!saved && isChanged(draft, initial), {
@@ -79,7 +82,9 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
     if (!input) return scrollToFirst(faults);
     try {
       const photo = initial.photo && !draft.photo ? null : draft.photo?.uri;
-      setSaved(await saveDrink({ id, isNew: !edited, input, photo }));
+      const patch = edited && changedFields(readAt(clock, initial).input, input);
+      setSaved(await saveDrink({ id, input, patch, photo }));
+      onSaved?.(id, input);
     } catch (error) {
       setProblem({ attempt: 'save', error });
     }
@@ -94,7 +99,7 @@ export function DrinkForm({ title, initial, edited }: Props): ReactNode {
         label={t('form.save')}
         busy={isSaving}
         disabled={draft.isPreparingPhoto}
-        onPress={save}
+        onPress={unlessSecondTap('save', save)}
       />
     </>
   );

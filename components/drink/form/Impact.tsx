@@ -49,7 +49,7 @@ export const Impact = memo(function Impact({ dose, drinkId }: Props) {
         <Icon name={LEVEL_ICONS[level]} size={15} color={level} />
         <Figure
           testID="impact-total"
-          label={day === today ? t('form.today') : format.day(day)}
+          label={day === today ? t('form.today') : format.dayFrom(today, day)}
           value={t('unit.ofLimit', { mg, limit: settings.dailyLimitMg })}
         />
       </View>

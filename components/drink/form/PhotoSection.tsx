@@ -1,17 +1,17 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Photo } from '@/components/ui/Photo';
-import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import type { Draft } from '@/domain/draft';
 import { mayUseCamera, pickFromLibrary, takePhoto } from '@/services/photoPicker';
-import { preparePhoto, usePictureUri } from '@/store/pictures';
+import { discardTemporary, preparePhoto, usePictureUri } from '@/store/pictures';
 
 import type { SectionProps } from './section';
 
@@ -24,6 +24,8 @@ export function PhotoSection({ draft, update }: SectionProps): ReactNode {
   const { photo, isPreparingPhoto } = draft;
   const storedUri = usePictureUri(photo?.path);
   const uri = photo?.uri ?? storedUri;
+  const previewUri = photo?.uri;
+  useEffect(() => (previewUri ? () => void discardTemporary(previewUri) : undefined), [previewUri]);
   const set = (fields: Partial<Draft>): void => update((current) => ({ ...current, ...fields }));
 
   async function choose(pick: () => Promise<string | undefined>): Promise<void> {
@@ -83,11 +85,7 @@ export function PhotoSection({ draft, update }: SectionProps): ReactNode {
           onPress={() => void choose(pickFromLibrary)}
         />
       </View>
-      {isUnreadable && (
-        <Text testID="field-error" role="alert" variant="small" color="danger">
-          {t('photo.unreadable')}
-        </Text>
-      )}
+      {isUnreadable && <FieldError label={t('photo.title')} text={t('photo.unreadable')} />}
       {isCameraDenied && (
         <Notice text={t('photo.cameraDenied')}>
           <Button

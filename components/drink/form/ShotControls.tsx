@@ -9,7 +9,7 @@ import { themedStyles } from '@/components/ui/theme';
 import { Toggle } from '@/components/ui/Toggle';
 import { RANGES } from '@/constants/limits';
 import { RADIUS } from '@/constants/theme';
-import { shotCount, withShots } from '@/domain/draft';
+import { shotCount, withDecaf, withShots } from '@/domain/draft';
 
 import type { SectionProps } from './section';
 
@@ -19,8 +19,7 @@ export function ShotControls({ draft, update }: SectionProps): ReactNode {
   const styles = useStyles();
   const shots = shotCount(draft, region);
   if (shots === undefined) return null;
-  const set = (count: number, decaf = draft.decaf): void =>
-    update((current) => withShots(current, count, decaf));
+  const set = (count: number): void => update((current) => withShots(current, count));
   return (
     <View style={layout.links}>
       <View style={styles.stepper}>
@@ -46,7 +45,7 @@ export function ShotControls({ draft, update }: SectionProps): ReactNode {
         testID="decaf"
         label={t('form.decaf')}
         value={draft.decaf}
-        onChange={(decaf) => set(shots, decaf)}
+        onChange={(decaf) => update((current) => withDecaf(current, decaf))}
       />
     </View>
   );

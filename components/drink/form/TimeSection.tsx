@@ -10,7 +10,7 @@ import { layout } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { showsMoment, withMoment } from '@/domain/draft';
-import { isFromAnotherZone, type Moment, momentIn, offsetText } from '@/domain/time';
+import { dayOf, isFromAnotherZone, type Moment, momentIn, offsetText } from '@/domain/time';
 import { tick, useClock } from '@/store/clock';
 
 import { bindField, type SectionProps } from './section';
@@ -24,6 +24,8 @@ export function TimeSection(section: SectionProps): ReactNode {
   const { now, zone } = useClock();
   const before = (instant: number, minutes: number): Moment =>
     momentIn(zone, instant - minutes * millisecondsInMinute);
+  // On an earlier day, "30 minutes ago" would move the drink to today unnoticed.
+  const isRecent = draft.day >= dayOf(before(now, 60));
   function chipLabel(minutes: number): string {
     if (minutes === 0) return t('form.now');
     return minutes === 60 ? t('form.hourAgo') : t('form.minutesAgo', { minutes });
@@ -31,7 +33,7 @@ export function TimeSection(section: SectionProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.fields}>
+      <View style={layout.wideColumns}>
         {(['day', 'time'] as const).map((field) => {
           const { onChangeText, ...bound } = bindField(section, format, field);
           const mode = field === 'day' ? 'date' : 'time';
@@ -41,7 +43,7 @@ export function TimeSection(section: SectionProps): ReactNode {
               {...bound}
               mode={mode}
               onChange={onChangeText}
-              frameStyle={styles.field}
+              frameStyle={layout.wideColumn}
             />
           );
         })}
@@ -50,7 +52,7 @@ export function TimeSection(section: SectionProps): ReactNode {
         <Hint>{t('form.otherZone', { offset: offsetText(draft.moment.utcOffset) })}</Hint>
       )}
       <View role="radiogroup" aria-label={t('form.time')} style={layout.wrap}>
-        {MINUTES_AGO.map((minutes) => (
+        {MINUTES_AGO.slice(0, isRecent ? undefined : 1).map((minutes) => (
           <Chip
             key={minutes}
             testID={`ago-${minutes}`}
@@ -70,6 +72,4 @@ export function TimeSection(section: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingBottom: SPACE.sm },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });
