@@ -2,6 +2,9 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { type DrinkType, PRESETS } from '@/constants/presets';
 
+import { shiftDay } from './calendar';
+import type { Day } from './time';
+
 export interface Dose {
   caffeineMg: number;
   consumedAt: number;
@@ -19,6 +22,9 @@ export function remainingAt(doses: readonly Dose[], instant: number, halfLifeHou
   }
   return total;
 }
+
+/** The days whose drinks can be in the body on a day: 48 hours back, and a margin for other zones. */
+export const daysAround = (day: Day): [first: Day, last: Day] => [shiftDay(day, -4), shiftDay(day, 2)];
 
 export const totalMg = (doses: readonly Dose[]): number =>
   doses.reduce((total, dose) => total + dose.caffeineMg, 0);

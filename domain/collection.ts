@@ -1,16 +1,14 @@
 import type { DrinkType } from '@/constants/presets';
 
 import { type Bottle, bottleAt, bottleIdOf } from './bottles';
-import { groupBy, type Log, perMonth } from './log';
+import { groupBy, type Log, perMonth, recordsWhere } from './log';
 import { hasSticker } from './pictures';
 import type { Brand, Drink } from './schema';
 
 const liveNewestFirst = (records: readonly Drink[]): Drink[] =>
   records.filter((drink) => !drink.deleted).reverse();
 
-const stickersByMonth = perMonth((records) => liveNewestFirst(records).filter(hasSticker));
-
-export const stickersNewestFirst = (log: Pick<Log, 'months'>): Drink[] => stickersByMonth(log).flat();
+export const stickersNewestFirst = recordsWhere((records) => liveNewestFirst(records).filter(hasSticker));
 
 export interface StickerFilter {
   drinkType?: DrinkType;

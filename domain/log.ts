@@ -105,3 +105,16 @@ export function perMonth<Result>(
     return results;
   };
 }
+
+/** The records that pass a test, the newest month first. Like `perMonth`, it redoes only what changed. */
+export function recordsWhere(
+  pick: (records: readonly Drink[]) => Drink[],
+): (log: Pick<Log, 'months'>) => readonly Drink[] {
+  const byMonth = perMonth(pick);
+  let last: { parts: Drink[][]; all: Drink[] } | undefined;
+  return (log) => {
+    const parts = byMonth(log);
+    if (last?.parts !== parts) last = { parts, all: ([] as Drink[]).concat(...parts) };
+    return last.all;
+  };
+}

@@ -14,13 +14,12 @@ function download(name: string, content: Blob): void {
 }
 
 /** html2canvas is too large to load at the start. It is fetched soon after, so that sharing works offline. */
-const PREFETCH_AFTER_MS = 5000;
 const loadHtml2canvas = () => import('html2canvas');
 
 let printFrame: HTMLIFrameElement | undefined;
 
 export const sharing: Sharing = {
-  prepare: () => void setTimeout(() => loadHtml2canvas().catch(() => undefined), PREFETCH_AFTER_MS),
+  prepare: () => void loadHtml2canvas().catch(() => undefined),
   text: async (name, mimeType, text) => download(name, new Blob([text], { type: mimeType })),
   // view-shot's web build is a call to html2canvas that cannot set the scale, and blurs on a 1x screen.
   async image(name, view) {

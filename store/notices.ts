@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import type { Usual } from '@/domain/schema';
+import type { Day } from '@/domain/time';
+
 /** What the user was doing, or the app was doing for them, when something failed. */
 export type Attempt = 'save' | 'delete' | 'read' | 'share' | 'import' | 'store' | 'buy';
 
@@ -8,9 +11,13 @@ export interface Problem {
   error: unknown;
 }
 
-/** Work that goes on behind the screens has no text at hand, so it names its `news`. */
 export type Notice =
-  { problem: Problem } | { news: 'stickerFallback' } | { message: string; undo?: () => void };
+  | { problem: Problem }
+  | { message: string }
+  // Work that goes on behind the screens has no text at hand.
+  | { news: 'stickerFallback' }
+  // One tap leaves the wording to the toast, which is drawn after the total.
+  | { logged: { usual: Usual; day?: Day; inARow: number }; undo: () => void };
 
 /** The toast at the top of the screen. */
 export const useNotice = create<{ notice?: Notice }>(() => ({}));

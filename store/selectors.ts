@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { brandNameOf } from '@/domain/brands';
-import { monthsBetween, shiftDay } from '@/domain/calendar';
+import { monthsBetween } from '@/domain/calendar';
 import { drinkById, drinksOnDays, type Log } from '@/domain/log';
 import type { Drink, Settings } from '@/domain/schema';
 import type { Day, Month } from '@/domain/time';
@@ -57,12 +57,6 @@ export function useMonthsOf(first: Day, last: Day): { months: Log['months']; rea
 export function useDrinksOnDays(first: Day, last: Day = first): Drink[] {
   const { months } = useMonthsOf(first, last);
   return useMemo(() => drinksOnDays({ months }, first, last), [months, first, last]);
-}
-
-/** Every drink whose caffeine can be in the body on a day: 48 hours back, and a day's margin for zones. */
-export function useDosesAround(day: Day): Drink[] {
-  const [first, last] = useMemo(() => [shiftDay(day, -4), shiftDay(day, 2)], [day]);
-  return useDrinksOnDays(first, last);
 }
 
 export function useDrink(id: string): { drink?: Drink; history: HistoryState } {

@@ -13,8 +13,7 @@ import { sayLogged } from './actions';
 import { DrinkForm } from './form/DrinkForm';
 
 export function AddScreen(): ReactNode {
-  const format = useFormat();
-  const { t, region } = format;
+  const { t, region } = useFormat();
   const params = useLocalSearchParams<{ day?: string; usual?: string }>();
   const [initial] = useState(() => {
     const moment = momentNow(params.day && isDay(params.day) ? params.day : undefined);
@@ -23,8 +22,7 @@ export function AddScreen(): ReactNode {
   });
   /** A drink on another day than the screen behind shows would seem not to have been saved. */
   function sayIfElsewhere(id: string, input: DrinkInput): void {
-    if (dayOf(input) !== (params.day ?? useClock.getState().today))
-      sayLogged(format, id, input, dayOf(input));
+    if (dayOf(input) !== (params.day ?? useClock.getState().today)) sayLogged(id, input, dayOf(input));
   }
   return <DrinkForm title={t('form.addTitle')} initial={initial} onSaved={sayIfElsewhere} />;
 }

@@ -33,7 +33,7 @@ function Actions({ drink }: { drink: Drink }): ReactNode {
   const isPinned = isAmong(pins, usual);
 
   const [logAgain] = useOnce(async () => {
-    if (await logWithUndo(format, usual)) goBack();
+    if (await logWithUndo(usual)) goBack();
   });
   const [remove] = useOnce(async () => {
     if (await deleteAfterAsking(format, drink)) goBack();

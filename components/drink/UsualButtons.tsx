@@ -34,7 +34,7 @@ const UsualButton = memo(function UsualButton({ usual, day }: { usual: Usual; da
       aria-label={t('today.logUsual', {
         drink: joinFacts(name, mg, usual.brandName, isPinned && t('today.pinned')),
       })}
-      onPress={() => void logWithUndo(format, usual, day)}
+      onPress={() => void logWithUndo(usual, day)}
       onLongPress={adjust}
       accessibilityActions={[{ name: 'longpress', label: t('today.adjustUsual') }]}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'longpress' && adjust()}

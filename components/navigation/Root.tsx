@@ -9,6 +9,7 @@ import { loadIconFont } from '@/components/ui/Icon';
 import { followMotionSetting } from '@/components/ui/motion';
 import { useTheme } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
+import { useSecondFrame } from '@/components/ui/useSecondFrame';
 import { useLog } from '@/store/log';
 import { openLog, startBackgroundWork, useStartup } from '@/store/startup';
 
@@ -47,13 +48,20 @@ function Screens(): ReactNode {
   );
 }
 
+function IconFont(): null {
+  const isDue = useSecondFrame();
+  useEffect(() => {
+    // Without the font the app has no icons, and every control still has its label.
+    if (isDue) loadIconFont().catch(() => undefined);
+  }, [isDue]);
+  return null;
+}
+
 function App(): ReactNode {
   const theme = useTheme();
   const startup = useStartup();
   useEffect(() => {
     void openLog();
-    // Without the font the app has no icons, and every control still has its label.
-    loadIconFont().catch(() => undefined);
     return followMotionSetting();
   }, []);
   useEffect(() => {
@@ -65,6 +73,7 @@ function App(): ReactNode {
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       {startup.phase === 'open' && <Screens />}
       {startup.phase === 'failed' && <OpenFailure error={startup.error} />}
+      <IconFont />
       <Toast />
       <QuestionHost />
     </>

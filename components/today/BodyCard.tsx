@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Format } from '@/components/format/format';
@@ -11,10 +11,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { type Advice, advise, forecastBedtime } from '@/domain/bedtime';
 import { remainingAt, totalMg } from '@/domain/caffeine';
-import type { Drink, Settings } from '@/domain/schema';
 import { dayOf, momentIn } from '@/domain/time';
-import { type Clock, useClock } from '@/store/clock';
-import { useDosesAround, useSettings } from '@/store/selectors';
+import type { Clock } from '@/store/clock';
+import type { TodayDetails } from '@/store/today';
 
 import { DecayChart } from './DecayChart';
 import { EstimateSheet } from './EstimateSheet';
@@ -31,12 +30,6 @@ function adviceText(format: Format, advice: Advice, target: number, { zone, now 
   return advice.belowAt - now < NAMES_THE_DAY_MS
     ? t('today.advice.overTarget', { target, time })
     : t('today.advice.overTargetLater', { target, time, day: format.day(dayOf(moment), 'weekday') });
-}
-
-interface BodyState {
-  doses: readonly Drink[];
-  settings: Settings;
-  clock: Clock;
 }
 
 function Disclaimer(): ReactNode {
@@ -60,11 +53,11 @@ function Disclaimer(): ReactNode {
   );
 }
 
-const Figures = memo(function Figures({ doses, settings, clock }: BodyState) {
+function Figures({ drinks, doses, settings, clock }: TodayDetails): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { now, today, zone } = clock;
-  const todayMg = totalMg(doses.filter((dose) => dayOf(dose) === today));
+  const { now, zone } = clock;
+  const todayMg = totalMg(drinks);
   const nowMg = remainingAt(doses, now, settings.halfLifeHours);
   const forecast = forecastBedtime(doses, settings, zone, now);
   const advice = advise(doses, settings, { todayMg, forecast, now });
@@ -95,26 +88,15 @@ const Figures = memo(function Figures({ doses, settings, clock }: BodyState) {
       </Text>
     </>
   );
-});
+}
 
 /** The caffeine in the body now and at bedtime, the curve between them, and what still fits. */
-export function BodyCard(): ReactNode {
-  const clock = useClock();
-  const settings = useSettings();
-  const doses = useDosesAround(clock.today);
-  // The ring is drawn first, at the start and after a save, and this a frame later.
-  const state = useDeferredValue<BodyState | null>(
-    useMemo(() => ({ doses, settings, clock }), [doses, settings, clock]),
-    null,
-  );
-  return useMemo(
-    () => (
-      <FeatureCard style={styles.card}>
-        {state && <Figures {...state} />}
-        {state && <Disclaimer />}
-      </FeatureCard>
-    ),
-    [state],
+export function BodyCard({ details }: { details: TodayDetails | undefined }): ReactNode {
+  return (
+    <FeatureCard style={styles.card}>
+      {details && <Figures {...details} />}
+      {details && <Disclaimer />}
+    </FeatureCard>
   );
 }
 

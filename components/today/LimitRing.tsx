@@ -6,9 +6,9 @@ import { useFormat } from '@/components/format/useFormat';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { limitLevel, totalMg } from '@/domain/caffeine';
-import { useToday } from '@/store/clock';
-import { useDailyLimit, useDrinksOnDays } from '@/store/selectors';
+import { limitLevel } from '@/domain/caffeine';
+import { useDailyLimit } from '@/store/selectors';
+import { useTodayMg } from '@/store/today';
 
 const SIZE = 160;
 const STROKE = 16;
@@ -23,7 +23,7 @@ export function LimitRing(): ReactNode {
   const { t } = useFormat();
   const theme = useTheme();
   const limit = useDailyLimit();
-  const mg = totalMg(useDrinksOnDays(useToday()));
+  const mg = useTodayMg();
   const level = limitLevel(mg, limit);
   return (
     <View
@@ -31,35 +31,47 @@ export function LimitRing(): ReactNode {
       role="img"
       testID="today-ring"
       aria-label={t('today.ring', { mg, limit, level: t(`today.level.${level}`) })}
-      style={[layout.center, styles.ring]}
+      style={styles.ring}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Path d={CIRCLE} fill="none" stroke={theme.track} strokeWidth={STROKE} />
-        {mg > 0 && (
-          <Path
-            testID="ring-arc"
-            d={CIRCLE}
-            fill="none"
-            stroke={theme[level]}
-            strokeWidth={STROKE}
-            strokeLinecap="round"
-            strokeDasharray={[Math.min(1, mg / limit) * LENGTH, LENGTH]}
-          />
-        )}
-      </Svg>
-      <View testID="today-total" style={layout.center}>
-        <Text variant="hero" {...FITS}>
-          {mg}
-        </Text>
-        <Text variant="small" color="secondary" {...FITS}>
-          {t('today.outOf', { limit })}
+      <View style={[layout.center, styles.inside]}>
+        <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+          <Path d={CIRCLE} fill="none" stroke={theme.track} strokeWidth={STROKE} />
+          {mg > 0 && (
+            <Path
+              testID="ring-arc"
+              d={CIRCLE}
+              fill="none"
+              stroke={theme[level]}
+              strokeWidth={STROKE}
+              strokeLinecap="round"
+              strokeDasharray={[Math.min(1, mg / limit) * LENGTH, LENGTH]}
+            />
+          )}
+        </Svg>
+        <View testID="today-total" style={layout.center}>
+          <Text variant="hero" {...FITS}>
+            {mg}
+          </Text>
+          <Text variant="small" color="secondary" {...FITS}>
+            {t('today.outOf', { limit })}
+          </Text>
+        </View>
+        <Text
+          variant="smallStrong"
+          color={level === 'over' ? 'danger' : 'text'}
+          {...FITS}
+          style={styles.rest}
+        >
+          {t(level === 'over' ? 'today.over' : 'today.left', { mg: Math.abs(limit - mg) })}
         </Text>
       </View>
-      <Text variant="smallStrong" color={level === 'over' ? 'danger' : 'text'} {...FITS} style={styles.rest}>
-        {t(level === 'over' ? 'today.over' : 'today.left', { mg: Math.abs(limit - mg) })}
-      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ring: { width: SIZE, height: SIZE }, rest: { marginTop: 3 } });
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE },
+  // Out of the flow and clipped, so that a new total lays out nothing around it.
+  inside: { position: 'absolute', width: SIZE, height: SIZE, overflow: 'hidden' },
+  rest: { marginTop: 3 },
+});

@@ -1,6 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BottleFigure } from '@/components/collection/BottleFigure';
+import { BottleShape } from '@/components/collection/BottleShape';
 import { DrinkList } from '@/components/drink/DrinkList';
 import { UsualButtons } from '@/components/drink/UsualButtons';
 import { useFormat } from '@/components/format/useFormat';
@@ -11,27 +13,26 @@ import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Text';
-import { useSecondFrame } from '@/components/ui/useSecondFrame';
 import { SPACE } from '@/constants/theme';
 import type { Drink } from '@/domain/schema';
-import { useToday } from '@/store/clock';
-import { useDrinksOnDays } from '@/store/selectors';
+import { useStyle } from '@/store/pro';
+import { useTodayDetails } from '@/store/today';
 
 import { BodyCard } from './BodyCard';
-import { FillingBottle } from './FillingBottle';
 import { LimitRing } from './LimitRing';
 
-function TodaysDate(): ReactNode {
-  const format = useFormat();
-  const today = useToday();
-  return useSecondFrame() && <Hint>{format.day(today)}</Hint>;
+const BOTTLE_WIDTH = 68;
+
+function FillingBottle({ index, cups }: { index: number; cups: number }): ReactNode {
+  return (
+    <BottleFigure index={index} cups={cups}>
+      <BottleShape style={useStyle('bottleStyle')} cups={cups} width={BOTTLE_WIDTH} />
+    </BottleFigure>
+  );
 }
 
-function TodaysDrinks(): ReactNode {
+function TodaysDrinks({ drinks }: { drinks: Drink[] }): ReactNode {
   const { t } = useFormat();
-  // The figures are drawn first, and the rows a frame later.
-  const drinks = useDeferredValue<Drink[] | null>(useDrinksOnDays(useToday()), null);
-  if (!drinks) return null;
   if (drinks.length > 0) return <DrinkList drinks={drinks} />;
   return (
     <EmptyState icon="cafe-outline" title={t('today.empty')} hint={t('today.emptyHint')}>
@@ -41,21 +42,25 @@ function TodaysDrinks(): ReactNode {
 }
 
 export function TodayScreen(): ReactNode {
-  const { t } = useFormat();
+  const format = useFormat();
+  const details = useTodayDetails();
   // The one-tap buttons must be in reach without scrolling.
   const { height, fontScale } = useWindowDimensions();
   const isShort = height / fontScale < 640;
   return (
-    <TabScreen title={t('tabs.today')} accessory={<TodaysDate />}>
+    <TabScreen
+      title={format.t('tabs.today')}
+      accessory={details && <Hint>{format.day(details.clock.today)}</Hint>}
+    >
       <DamageNotice />
       <FeatureCard style={styles.gauges}>
         <LimitRing />
-        <FillingBottle />
+        <View style={styles.bottle}>{details && <FillingBottle {...details.bottle} />}</View>
       </FeatureCard>
       {isShort && <UsualButtons />}
-      <BodyCard />
+      <BodyCard details={details} />
       {!isShort && <UsualButtons />}
-      <TodaysDrinks />
+      {details && <TodaysDrinks drinks={details.drinks} />}
     </TabScreen>
   );
 }
@@ -67,4 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingVertical: SPACE.gap,
   },
+  bottle: { width: BOTTLE_WIDTH },
 });

@@ -9,10 +9,12 @@ import { useTheme } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const useIconFont = create(() => ({ isLoaded: false }));
+const useIconFont = create<{ fontFamily?: string }>(() => ({}));
 
-export const loadIconFont = (): Promise<void> =>
-  Ionicons.loadFont().then(() => useIconFont.setState({ isLoaded: true }));
+export async function loadIconFont(): Promise<void> {
+  await Ionicons.loadFont();
+  useIconFont.setState({ fontFamily: Ionicons.getFontFamily() });
+}
 
 interface Props {
   name: IconName;
@@ -26,13 +28,20 @@ interface Props {
  */
 export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: Props) {
   const theme = useTheme();
-  const { isLoaded } = useIconFont();
-  const box = { width: size, height: size, fontSize: size, lineHeight: size, color: theme[color] };
+  const { fontFamily } = useIconFont();
+  const box = {
+    width: size,
+    height: size,
+    fontFamily,
+    fontSize: size,
+    lineHeight: size,
+    color: theme[color],
+  };
   return (
-    <Text aria-hidden allowFontScaling={false} style={[isLoaded && styles.glyph, box]}>
-      {isLoaded && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, box]}>
+      {fontFamily !== undefined && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 });
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });
+const styles = StyleSheet.create({ glyph: { userSelect: 'none' } });

@@ -1,14 +1,15 @@
 import { useSegments } from 'expo-router';
-import type { TFunction } from 'i18next';
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { problemText } from '@/components/format/faults';
+import { noticeText } from '@/components/format/notices';
 import { useFormat } from '@/components/format/useFormat';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { clearNotice, type Notice, useNotice } from '@/store/notices';
+import { useToday } from '@/store/clock';
+import { useLater } from '@/store/later';
+import { clearNotice, useNotice } from '@/store/notices';
 
 import { layout } from './layout';
 import { Text } from './Text';
@@ -17,11 +18,7 @@ import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = 6000;
-
-function noticeText(t: TFunction, notice: Notice): string {
-  if ('problem' in notice) return problemText(t, notice.problem);
-  return 'news' in notice ? t(`photo.${notice.news}`) : notice.message;
-}
+const STORES = [useNotice];
 
 /** On iOS a modal screen would cover anything drawn at the root. */
 function AboveModals({ children }: { children: ReactNode }): ReactNode {
@@ -31,12 +28,13 @@ function AboveModals({ children }: { children: ReactNode }): ReactNode {
 
 /** The line at the top of the screen. News goes by itself; a problem stays until it is dismissed. */
 export function Toast(): ReactNode {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
+  const today = useToday();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The figures that a save changed are drawn first.
-  const notice = useDeferredValue(useNotice().notice);
-  const text = notice && noticeText(t, notice);
+  const notice = useLater(useNotice.getState, STORES)?.notice;
+  const text = notice && noticeText(format, notice, today);
   const isProblem = notice !== undefined && 'problem' in notice;
 
   const hasBackButton = useSegments()[0] !== '(tabs)';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { Fault } from '@/domain/fault';
 import { parseJson } from '@/domain/json';
-import { type Log, perMonth } from '@/domain/log';
+import { type Log, recordsWhere } from '@/domain/log';
 import { thumbnailPath } from '@/domain/pictures';
 import {
   BrandSchema,
@@ -65,7 +65,7 @@ export function itemOfDrink(brands: Log['brands'], drink: Drink): Item {
     : { kind: 'drink', drink, brand: brands.get(brandId) };
 }
 
-const unsentByMonth = perMonth((records) => records.filter((drink) => !drink.inCloud));
+const unsentDrinks = recordsWhere((records) => records.filter((drink) => !drink.inCloud));
 
 /**
  * The next records to send. The shelf goes first and alone, so that no device meets a drink in a bottle that
@@ -74,15 +74,13 @@ const unsentByMonth = perMonth((records) => records.filter((drink) => !drink.inC
 export function unsentItems(log: Log, most: number): Item[] {
   if (!log.shelf.inCloud) return [{ kind: 'shelf', shelf: log.shelf }];
   const items: Item[] = log.settings.inCloud ? [] : [{ kind: 'settings', settings: log.settings }];
-  for (const drinks of unsentByMonth(log)) {
-    for (const drink of drinks.slice(0, most - items.length)) items.push(itemOfDrink(log.brands, drink));
-  }
-  return items;
+  const drinks = unsentDrinks(log).slice(0, most - items.length);
+  return [...items, ...drinks.map((drink) => itemOfDrink(log.brands, drink))];
 }
 
-const awaitingByMonth = perMonth((records) => records.filter((drink) => drink.awaitsPictures));
-
-export const drinksAwaitingPictures = (log: Log): Drink[] => awaitingByMonth(log).flat();
+export const drinksAwaitingPictures = recordsWhere((records) =>
+  records.filter((drink) => drink.awaitsPictures),
+);
 
 /** A drink's pictures are files on its own record, so whichever version wins brings its own. */
 export const PICTURE_SLOTS = ['photo', 'photoThumbnail', 'sticker', 'stickerThumbnail'] as const;

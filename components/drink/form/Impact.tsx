@@ -6,11 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { forecastBedtime } from '@/domain/bedtime';
-import { type Dose, limitLevel, totalMg } from '@/domain/caffeine';
+import { daysAround, type Dose, limitLevel, totalMg } from '@/domain/caffeine';
 import type { Drink } from '@/domain/schema';
 import { dayOf, type Moment } from '@/domain/time';
 import { useClock } from '@/store/clock';
-import { useDosesAround, useDrinksOnDays, useSettings } from '@/store/selectors';
+import { useDrinksOnDays, useSettings } from '@/store/selectors';
 
 const LEVEL_ICONS = { under: 'checkmark-circle', near: 'alert-circle', over: 'warning' } as const;
 
@@ -41,7 +41,7 @@ export const Impact = memo(function Impact({ dose, drinkId }: Props) {
   const withDose = (drinks: Drink[]): Dose[] => [...drinks.filter(({ id }) => id !== drinkId), dose];
   const mg = totalMg(withDose(useDrinksOnDays(day)));
   const seenFrom = day === today ? Math.max(now, dose.consumedAt) : dose.consumedAt;
-  const forecast = forecastBedtime(withDose(useDosesAround(day)), settings, zone, seenFrom);
+  const forecast = forecastBedtime(withDose(useDrinksOnDays(...daysAround(day))), settings, zone, seenFrom);
   const level = limitLevel(mg, settings.dailyLimitMg);
   return (
     <View style={layout.spread}>
