@@ -23,7 +23,7 @@ export interface Change {
   summary?: Partial<Omit<Summary, 'revision'>>;
 }
 
-export const monthOfDrink = (drink: Drink): Month => monthOf(dayOf(drink));
+const monthOfDrink = (drink: Drink): Month => monthOf(dayOf(drink));
 
 export function monthsTouched({ drinks = [] }: Change): Month[] {
   const months = new Set<Month>();

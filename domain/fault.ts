@@ -2,7 +2,7 @@ export type FaultCode =
   | 'drinkGone'
   | 'newerFormat'
   | 'newerCloudFormat'
-  | 'historyUnreadable'
+  | 'logNotOpen'
   | 'busyElsewhere'
   | 'noProducts'
   | 'csvEmpty'

@@ -45,7 +45,7 @@ export class Ledger {
   }
 
   private get opened(): LogFile {
-    if (!this.file) throw new Fault('historyUnreadable');
+    if (!this.file) throw new Fault('logNotOpen');
     return this.file;
   }
 

@@ -15,7 +15,7 @@ import { finishErasing, followErasures } from './erase';
 import { commit, ledger, WHOLE_HISTORY } from './log';
 import { attempt } from './notices';
 import { removeDroppedPictures } from './pictures';
-import { loadPreferences } from './preferences';
+import { openPreferences } from './preferences';
 import { followEntitlement } from './pro';
 import { makePendingStickers, makeStickersForNewPhotos } from './stickers';
 import { followSyncSwitch } from './sync';
@@ -34,7 +34,7 @@ let opening: Promise<void> | undefined;
 
 /** Reads what Today needs. The entry file calls it first, so that the disk works while the rest starts. */
 export function openLog(): Promise<void> {
-  opening ??= Promise.all([ledger.open(recentMonths(tick().today)), attempt('read', loadPreferences)]).then(
+  opening ??= Promise.all([ledger.open(recentMonths(tick().today)), attempt('read', openPreferences)]).then(
     () => {
       rankUsuals();
       useStartup.setState({ phase: 'open' }, true);

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DrinkPicture } from '@/components/drink/DrinkPicture';
+import { joinFacts } from '@/components/format/format';
 import { useFormat } from '@/components/format/useFormat';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useTheme } from '@/components/ui/theme';
@@ -34,18 +35,15 @@ export const DayCell = memo(function DayCell({
   onSelect,
 }: Props) {
   const format = useFormat();
-  const { t } = format;
   const styles = useStyles();
   const theme = useTheme();
   const level = limitLevel(mg, limitMg);
-  const label = cover
-    ? t('calendar.day', {
-        day: format.day(day),
-        cups: t('unit.cups', { count: cups }),
-        mg,
-        level: t(`today.level.${level}`),
-      })
-    : t('calendar.emptyDay', { day: format.day(day) });
+  const label = joinFacts(
+    format.day(day),
+    format.cups(cups),
+    cover && format.mg(mg),
+    cover && format.level(level),
+  );
   const numberColor = cover ? 'text' : 'secondary';
   return (
     <Touchable

@@ -36,7 +36,7 @@ export function SelectedDay(): ReactNode {
           </Text>
           <Hint testID="day-summary">
             {joinFacts(
-              t('unit.cups', { count: drinks.length }),
+              format.cups(drinks.length),
               t('unit.ofLimit', { mg: totalMg(drinks), limit }),
               format.sums(spending(drinks)),
             )}

@@ -21,7 +21,7 @@ import { useLog } from '@/store/log';
 import { type CollectionListProps, VIRTUALISED } from './listProps';
 
 export const cupsAndSpending = (format: Format, drinks: readonly Drink[]): string =>
-  joinFacts(format.t('unit.cups', { count: drinks.length }), format.sums(spending(drinks)));
+  joinFacts(format.cups(drinks.length), format.sums(spending(drinks)));
 
 // Each card adds up its own drinks, so only those on the screen do.
 const BrandCard = memo(function BrandCard({ brand, months }: { brand: Brand; months: Log['months'] }) {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { isDecaf } from '@/domain/caffeine';
+import { isDecaf, type LimitLevel } from '@/domain/caffeine';
 import { currencyDecimals, majorUnits, type Money } from '@/domain/money';
 import type { FieldFault } from '@/domain/readDraft';
 import type { Region } from '@/domain/region';
@@ -36,11 +36,13 @@ export interface Format {
   money(money: Money): string;
   sums(sums: readonly Money[]): string;
   mg(mg: number): string;
+  cups(count: number): string;
+  level(level: LimitLevel): string;
   name(cup: Pick<Usual, 'drinkType' | 'customName' | 'caffeineMg'>): string;
   fault(fault: FieldFault | undefined): string | undefined;
 }
 
-/** Intl's formatters are slow to make, so each is made when first needed and kept. */
+/** Makes each value when it is first needed: Intl's formatters are slow to make, and a month has 31 labels. */
 function kept<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {
@@ -75,6 +77,7 @@ export function createFormat(t: TFunction, region: Region): Format {
     const time = `${hour % 12 || 12}${clockText(minute).slice(2)}`;
     return t(hour < 12 ? 'unit.morning' : 'unit.afternoon', { time });
   }
+  const wholeMg = kept((mg: number) => t('unit.amountMg', { mg }));
   const time = (moment: Moment): string => clock(minuteOfDay(moment));
   const money = (amount: Money): string => currencies(amount.currency).format(majorUnits(amount));
 
@@ -91,7 +94,9 @@ export function createFormat(t: TFunction, region: Region): Format {
       t('unit.withOffset', { time: time(moment), offset: offsetText(moment.utcOffset) }),
     number: (value, decimals = 0) => numbers(decimals).format(value),
     sums: (sums) => sums.map(money).join(', '),
-    mg: (mg) => t('unit.amountMg', { mg: Math.round(mg) }),
+    mg: (mg) => wholeMg(Math.round(mg)),
+    cups: kept((count: number) => t('unit.cups', { count })),
+    level: kept((level: LimitLevel) => t(`today.level.${level}`)),
     name(cup) {
       const type = t(`drinkType.${cup.drinkType}`);
       return cup.customName ?? (isDecaf(cup) ? t('form.decafName', { type }) : type);

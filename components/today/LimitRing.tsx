@@ -20,7 +20,8 @@ const CIRCLE = `M${SIZE / 2} ${STROKE / 2}a${RADIUS} ${RADIUS} 0 0 1 0 ${2 * RAD
 const FITS = { maxFontSizeMultiplier: 1.15 };
 
 export function LimitRing(): ReactNode {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const theme = useTheme();
   const limit = useDailyLimit();
   const mg = useTodayMg();
@@ -30,7 +31,7 @@ export function LimitRing(): ReactNode {
       accessible
       role="img"
       testID="today-ring"
-      aria-label={t('today.ring', { mg, limit, level: t(`today.level.${level}`) })}
+      aria-label={t('today.ring', { mg, limit, level: format.level(level) })}
       style={styles.ring}
     >
       <View style={[layout.center, styles.inside]}>

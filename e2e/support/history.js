@@ -28,8 +28,10 @@ export function madeUpDrinks({ count, now, perDay = 9, brands = 40, seed = 1 }) 
   const random = seededRandom(seed);
   const pick = (size) => Math.floor(random() ** 2 * size);
   const drinks = [];
+  // The log begins in 1970, so a very long history needs more cups a day.
+  const pace = Math.max(perDay, count / 18_000);
   for (let day = now - (now % DAY); drinks.length < count; day -= DAY) {
-    const cups = Math.max(1, Math.round(perDay * (0.5 + random())));
+    const cups = Math.max(1, Math.round(pace * (0.5 + random())));
     for (let cup = 0; cup < cups && drinks.length < count; cup++) {
       const consumedAt = day + Math.floor((7 + 11 * random()) * 3_600_000);
       if (consumedAt > now) continue;

@@ -3,8 +3,6 @@ export const calendar = {
   next: 'Next month',
   share: 'Share month',
   goToToday: 'Go to today',
-  day: '{{day}}: {{cups}}, {{mg}} mg, {{level}}',
-  emptyDay: '{{day}}: no cups',
   empty: 'No cups on this day',
   emptyHint: 'Drinks added here get the current clock time.',
   future: 'This day is still to come',

@@ -51,7 +51,7 @@ export const fault = {
   drinkGone: 'This drink has been deleted.',
   newerFormat: 'It was saved by a newer version of the app. Update the app to open it.',
   newerCloudFormat: 'Another device has a newer version of the app. Update this one.',
-  historyUnreadable: 'The log is not open.',
+  logNotOpen: 'The log is not open.',
   busyElsewhere: 'Another tab keeps changing the log. Close it and try again.',
   storageFull: 'The device is out of space. Free some and try again.',
   unknown: 'The device gave no reason. Try again.',
