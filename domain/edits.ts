@@ -12,6 +12,6 @@ const GROUPS: readonly (readonly (keyof DrinkInput)[])[] = [
 
 /** What the user changed in the form. The rest may have been changed elsewhere meanwhile, and is left alone. */
 export function changedFields(opened: DrinkInput | undefined, saved: DrinkInput): Partial<DrinkInput> {
-  const changed = GROUPS.filter((group) => group.some((field) => opened?.[field] !== saved[field]));
+  const changed = GROUPS.filter((group) => group.some((field) => !opened || opened[field] !== saved[field]));
   return Object.fromEntries(changed.flat().map((field) => [field, saved[field]]));
 }

@@ -17,6 +17,7 @@ import {
   SYNC_KEY,
 } from './keys';
 import { FORMAT, migrate } from './migrations';
+import { rememberText } from './monthText';
 import type { Disk, Entry } from './types';
 
 export interface LogSource {
@@ -58,6 +59,9 @@ export class LogFile {
     const file = new LogFile(disk, now);
     file.expected = { [SUMMARY_KEY]: texts[0], [FORMAT_KEY]: format };
     file.take(keys, texts);
+    for (const month of file.hasRescues ? [] : months) {
+      rememberText(file.log.months[month] ?? [], texts[keys.indexOf(monthKey(month))] ?? '');
+    }
     if (file.log.settings === DEFAULT_SETTINGS) {
       file.log = { ...file.log, settings: { ...DEFAULT_SETTINGS, currency: deviceCurrency() } };
     }
@@ -125,7 +129,7 @@ export class LogFile {
   async write(change: Change): Promise<boolean> {
     const log = applyChange(this.log, change);
     const dropped = change.dropsDamaged ? this.damagedKeys.map((key): Entry => [key, '']) : [];
-    const entries = new Map([...this.rescues, ...dropped, ...encodeChange(log, change)]);
+    const entries = new Map([...this.rescues, ...dropped, ...encodeChange(log, change, this.log)]);
     if (!(await this.disk.write([...entries], this.expected))) return false;
     this.log = log;
     this.expected = { [SUMMARY_KEY]: entries.get(SUMMARY_KEY), [FORMAT_KEY]: entries.get(FORMAT_KEY) };

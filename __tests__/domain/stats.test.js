@@ -1,4 +1,5 @@
 import { roundTicks, statsOf } from '@/domain/stats';
+import { madeUpDrinks } from '@/e2e/support/history';
 
 import { cup, logWith } from '../support/records';
 
@@ -36,5 +37,16 @@ test('a range spent wholly in another currency charts that one', () => {
   expect(statsOf(log, 'week', '2027-01-06', 'EUR')).toMatchObject({
     currency: 'JPY',
     spent: [{ minor: 480 }],
+  });
+});
+
+test('case 19: with 10,000 drinks, the year’s totals equal a plain sum', () => {
+  const drinks = madeUpDrinks({ count: 10_000, now: Date.parse('2027-01-06T20:00Z'), perDay: 4 });
+  const inYear = drinks.filter((drink) => drink.consumedAt >= Date.parse('2026-02-01T00:00Z'));
+  const sum = (field) => inYear.reduce((total, drink) => total + drink[field], 0);
+  expect(statsOf(logWith(drinks), 'year', '2027-01-06', 'EUR')).toMatchObject({
+    cups: inYear.length,
+    mg: sum('caffeineMg'),
+    spent: [{ minor: sum('priceMinor'), currency: 'EUR' }],
   });
 });
