@@ -24,10 +24,11 @@ export function TabNavigator(): ReactNode {
     <Tabs
       tabBar={tabBar}
       screenLayout={Platform.OS === 'web' ? screenLayout : undefined}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
+        // Today updates in transitions, and React retries one in a frozen screen without end.
+        <Tabs.Screen key={route} name={route} options={{ freezeOnBlur: route !== 'index' }} />
       ))}
     </Tabs>
   );
