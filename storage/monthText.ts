@@ -1,7 +1,7 @@
 import type { Drink } from '@/domain/schema';
 
 // Most saves add one drink to the end of a month. With the month's text at hand, such a save need not
-// encode the others again, so it is as quick on the 31st as on the 1st.
+// encode the others again. The month is still written whole.
 const texts = new WeakMap<readonly Drink[], string>();
 
 /** `text` must be what `JSON.stringify` gave for exactly these drinks. */

@@ -54,9 +54,9 @@ export function useMonthsOf(first: Day, last: Day): { months: Log['months']; rea
   return { months, reading: useReading(!found.includes(undefined), wanted) };
 }
 
-export function useDrinksOnDays(first: Day, last: Day = first): Drink[] {
-  const { months } = useMonthsOf(first, last);
-  return useMemo(() => drinksOnDays({ months }, first, last), [months, first, last]);
+export function useDrinksOnDays(first: Day, last: Day = first): { drinks: Drink[]; reading: HistoryState } {
+  const { months, reading } = useMonthsOf(first, last);
+  return { drinks: useMemo(() => drinksOnDays({ months }, first, last), [months, first, last]), reading };
 }
 
 export function useDrink(id: string): { drink?: Drink; history: HistoryState } {

@@ -7,9 +7,9 @@ import { layout } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/Text';
 import { totalMg } from '@/domain/caffeine';
 import { firstDayOf, lastDayOf, weeksOf } from '@/domain/calendar';
-import { byDay, drinksOnDays } from '@/domain/log';
+import { byDay } from '@/domain/log';
 import { type Day, type Month, monthOf } from '@/domain/time';
-import { useDailyLimit, useMonthsOf } from '@/store/selectors';
+import { useDailyLimit, useDrinksOnDays } from '@/store/selectors';
 
 import { DayCell } from './DayCell';
 
@@ -25,11 +25,8 @@ export const MonthGrid = memo(function MonthGrid({ month, today, selected, onSel
   const { weekStartsOn } = format.region;
   const limitMg = useDailyLimit();
   const weeks = useMemo(() => weeksOf(month, weekStartsOn), [month, weekStartsOn]);
-  const { months, reading } = useMonthsOf(firstDayOf(month), firstDayOf(month));
-  const days = useMemo(
-    () => byDay(drinksOnDays({ months }, firstDayOf(month), lastDayOf(month))),
-    [months, month],
-  );
+  const { drinks, reading } = useDrinksOnDays(firstDayOf(month), lastDayOf(month));
+  const days = useMemo(() => byDay(drinks), [drinks]);
   // A month that could not be read must not pass for an empty one.
   if (reading.error !== undefined) return <HistoryWait history={reading} />;
 

@@ -15,15 +15,14 @@ import { totalMg } from '@/domain/caffeine';
 import { spending } from '@/domain/money';
 import { monthOf } from '@/domain/time';
 import { goToToday, useCalendar } from '@/store/calendar';
-import { useDailyLimit, useDrinksOnDays, useMonthsOf } from '@/store/selectors';
+import { useDailyLimit, useDrinksOnDays } from '@/store/selectors';
 
 export function SelectedDay(): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { day, month, today } = useCalendar();
   const limit = useDailyLimit();
-  const drinks = useDrinksOnDays(day);
-  const { reading } = useMonthsOf(day, day);
+  const { drinks, reading } = useDrinksOnDays(day);
   const isAhead = day > today;
   if (!reading.isRead) return <HistoryWait history={reading} />;
 

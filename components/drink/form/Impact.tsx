@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/components/format/useFormat';
@@ -7,7 +7,6 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { forecastBedtime } from '@/domain/bedtime';
 import { daysAround, type Dose, limitLevel, totalMg } from '@/domain/caffeine';
-import type { Drink } from '@/domain/schema';
 import { dayOf, type Moment } from '@/domain/time';
 import { useClock } from '@/store/clock';
 import { useDrinksOnDays, useSettings } from '@/store/selectors';
@@ -32,16 +31,17 @@ function Figure({ label, value, testID }: { label: string; value: string; testID
 }
 
 /** What saving would do to the drink's day and to that night's bedtime. */
-export const Impact = memo(function Impact({ dose, drinkId }: Props) {
+export function Impact({ dose, drinkId }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { now, today, zone } = useClock();
   const settings = useSettings();
   const day = dayOf(dose);
-  const withDose = (drinks: Drink[]): Dose[] => [...drinks.filter(({ id }) => id !== drinkId), dose];
-  const mg = totalMg(withDose(useDrinksOnDays(day)));
+  const { drinks } = useDrinksOnDays(...daysAround(day));
+  const doses = [...drinks.filter(({ id }) => id !== drinkId), dose];
+  const mg = totalMg(doses.filter((each) => dayOf(each) === day));
   const seenFrom = day === today ? Math.max(now, dose.consumedAt) : dose.consumedAt;
-  const forecast = forecastBedtime(withDose(useDrinksOnDays(...daysAround(day))), settings, zone, seenFrom);
+  const forecast = forecastBedtime(doses, settings, zone, seenFrom);
   const level = limitLevel(mg, settings.dailyLimitMg);
   return (
     <View style={layout.spread}>
@@ -56,7 +56,7 @@ export const Impact = memo(function Impact({ dose, drinkId }: Props) {
       <Figure testID="impact-bedtime" label={t('form.bedtime')} value={format.mg(forecast.mg)} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   day: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
